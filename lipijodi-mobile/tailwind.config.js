@@ -1,0 +1,34 @@
+const plugin = require('tailwindcss/plugin');
+
+const { PALETTE } = require('./src/lib/palette');
+
+const kebabCase = (name) => name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+const channels = (hex) => hex.match(/\w\w/g).map((byte) => parseInt(byte, 16));
+const variables = (colors) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, hex]) => [`--${kebabCase(name)}`, channels(hex).join(' ')]),
+  );
+const tokens = Object.keys(PALETTE.light).map(kebabCase);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
+  presets: [require('nativewind/preset')],
+  // 'media' throws on the dev server. The variables below follow the system either way.
+  darkMode: 'class',
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(tokens.map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`])),
+    },
+    extend: { borderRadius: { card: '20px' } },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': variables(PALETTE.light),
+        '@media (prefers-color-scheme: dark)': { ':root': variables(PALETTE.dark) },
+      }),
+    ),
+  ],
+};
