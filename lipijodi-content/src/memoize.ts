@@ -1,0 +1,16 @@
+/** Builds each result on first use and returns that same object ever after. */
+export function memoize<Ids extends string[], Result>(
+  build: (...ids: Ids) => Result,
+): (...ids: Ids) => Result {
+  const results = new Map<string, Result>();
+  return (...ids) => {
+    // Callers such as Array.map pass more arguments than `build` takes.
+    const key = ids.slice(0, build.length).join();
+    let result = results.get(key);
+    if (result === undefined) {
+      result = build(...ids);
+      results.set(key, result);
+    }
+    return result;
+  };
+}

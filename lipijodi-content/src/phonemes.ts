@@ -1,0 +1,16 @@
+import phonemes from '../data/phonemes.json';
+import { memoize } from './memoize';
+import { CATEGORIES, type Phoneme, type PhonemeId } from './types';
+
+/** Every row of the chart, in chart order. */
+export const allPhonemes = memoize((): readonly Phoneme[] =>
+  CATEGORIES.flatMap((category) =>
+    Object.entries(phonemes[category]).map(([id, label]) => ({ id, category, label })),
+  ).map((phoneme, order) => ({ ...phoneme, order })),
+);
+
+export const phonemeOf = memoize((id: PhonemeId): Phoneme => {
+  const phoneme = allPhonemes().find((candidate) => candidate.id === id);
+  if (!phoneme) throw new Error(`No phoneme is called "${id}"`);
+  return phoneme;
+});
