@@ -1,0 +1,60 @@
+import { glyphIn } from '../glyphs';
+import { memoize } from '../memoize';
+import { allPhonemes } from '../phonemes';
+import type { ScriptId } from '../types';
+import { isBase } from './letter-kinds';
+import { readerOf, READING_STEPS } from './read-word';
+import { applySteps, type Rows, type TracedWord } from './rewrite';
+import { soundSteps } from './sound-steps';
+import { spellingSteps } from './spelling-steps';
+import { splitText, withPlainDigits } from './split-text';
+
+type Line = 'letters' | 'sounds';
+
+/** The text letter for letter, in the everyday alphabet of `to`. Other text passes through. */
+export function transliterate(text: string, from: ScriptId, to: ScriptId): string {
+  return convert(text, from, to, 'letters');
+}
+
+/** The text as it is said. Equal to `transliterate` wherever the letters do not mislead. */
+export function soundsLike(text: string, from: ScriptId, to: ScriptId): string {
+  return convert(text, from, to, 'sounds');
+}
+
+function convert(text: string, from: ScriptId, to: ScriptId, line: Line): string {
+  const read = readerOf(from);
+  const respell = respellerOf(from, to, line);
+  const write = writerOf(to);
+  return splitText(text, from)
+    .map((stretch) =>
+      stretch.isWord
+        ? write(respell(read(stretch.text)).rows)
+        : withPlainDigits(stretch.text, from),
+    )
+    .join('');
+}
+
+/** The whole-word pass, from the rows that were read to the rows that will be written. */
+export const respellerOf = memoize(
+  (from: ScriptId, to: ScriptId, line: Line): ((written: TracedWord) => TracedWord) => {
+    const reading = READING_STEPS[from] ?? [];
+    const sounds = line === 'sounds' ? soundSteps(from, to) : [];
+    const spelling = spellingSteps(from, to);
+    return (written) => {
+      const word = applySteps(written, reading);
+      const said = applySteps(word, sounds);
+      return isLoneLetter(word.rows) ? said : applySteps(said, spelling);
+    };
+  },
+);
+
+/** One letter, bare or with one sign or mark. It gets no repairs, so that it matches the chart. */
+function isLoneLetter(rows: Rows): boolean {
+  return rows.length <= 2 && !isBase(rows[1]);
+}
+
+/** Writes each row as the chart does, so nothing outside the everyday alphabet can come out. */
+export const writerOf = memoize((script: ScriptId): ((rows: Rows) => string) => {
+  const glyphs = new Map(allPhonemes().map(({ id }) => [id, glyphIn(script, id)]));
+  return (rows) => rows.map((id) => glyphs.get(id)).join('');
+});
