@@ -8,15 +8,19 @@ const MAX_PROPS = 16;
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const text = z
   .string()
-  .max(MAX_TEXT_CHARS)
+  .max(MAX_TEXT_CHARS, `must be at most ${MAX_TEXT_CHARS} characters`)
   .regex(/^[^\0\p{Surrogate}]*$/u, 'must not hold NUL or a lone surrogate');
 
-const name = text.min(1);
+const name = text.min(1, 'must not be empty');
+
+// zod would drop this key without a word, and two different events would become one.
+const propKey = name.refine((key) => key !== '__proto__', 'must not be __proto__');
 
 const props = z
   .record(
-    name,
+    propKey,
     z.union([text, z.number(), z.boolean(), z.null()], 'must be a string, number, boolean or null'),
+    { error: (issue) => (issue.code === 'invalid_key' ? issue.issues[0] : 'must be an object') },
   )
   .refine((value) => Object.keys(value).length <= MAX_PROPS, `must have at most ${MAX_PROPS} keys`);
 
@@ -30,10 +34,14 @@ const instant = z.iso
 const statsEventSchema = z.object({ name, props, at: instant });
 
 // One spelling per install, so that its lock, tombstone and rate limit cannot be missed.
-export const installSchema = z.object({ installId: z.uuid('must be a UUID').toLowerCase() });
+export const installSchema = z.object({ installId: z.guid('must be a UUID').toLowerCase() });
 
 export const eventBatchSchema = installSchema.extend({
-  events: z.array(statsEventSchema).max(MAX_BATCH_EVENTS),
+  // Counted first, so that thousands of tiny bad events are not each examined.
+  events: z
+    .array(z.unknown())
+    .max(MAX_BATCH_EVENTS, `must hold at most ${MAX_BATCH_EVENTS} events`)
+    .pipe(z.array(statsEventSchema)),
 });
 
 export type StatsEvent = z.infer<typeof statsEventSchema>;
