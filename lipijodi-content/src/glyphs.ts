@@ -32,3 +32,7 @@ export function glyphIn(script: ScriptId, phonemeId: PhonemeId): string {
     .map((id) => glyphs.get(id))
     .join('');
 }
+
+export function textIn(script: ScriptId, phonemeIds: readonly PhonemeId[]): string {
+  return phonemeIds.map((id) => glyphIn(script, id)).join('');
+}

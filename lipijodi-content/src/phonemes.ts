@@ -14,3 +14,9 @@ export const phonemeOf = memoize((id: PhonemeId): Phoneme => {
   if (!phoneme) throw new Error(`No phoneme is called "${id}"`);
   return phoneme;
 });
+
+/** True for a sign or mark that cannot be written alone. Tamil's ஃ is the one mark that can. */
+export function needsCarrier(id: PhonemeId): boolean {
+  const { category } = phonemeOf(id);
+  return category === 'vowelSign' || (category === 'mark' && id !== 'aytam');
+}

@@ -1,0 +1,51 @@
+import { faceOf } from './faces';
+import { falseFriendsOf } from './false-friends';
+import { glyphsOf, hasLetter, spellingIn, textIn } from './glyphs';
+import { labelOf } from './labels';
+import { letterOf, lookAlikesOf } from './letters';
+import { memoize } from './memoize';
+import { noteFor } from './notes';
+import { needsCarrier, phonemeOf } from './phonemes';
+import type { ComparisonRow, PhonemeId, ScriptId } from './types';
+
+/** Throws if the target script has no such letter. */
+export const rowOf = memoize(
+  (known: ScriptId, target: ScriptId, phonemeId: PhonemeId): ComparisonRow => {
+    const { glyph } = letterOf(target, phonemeId);
+    const exact = hasLetter(known, phonemeId);
+    return {
+      phonemeId,
+      category: phonemeOf(phonemeId).category,
+      label: labelOf(target, phonemeId),
+      glyph,
+      knownGlyph: textIn(known, chartSpellingIn(known, phonemeId)),
+      exact,
+      nearestPhonemeId: exact ? null : nearestIn(known, phonemeId),
+      note: noteFor({ known, target }, phonemeId),
+      lookAlikes: lookAlikesOf(target, phonemeId),
+      falseFriends: falseFriendsOf(known, target, glyph),
+      face: faceOf(known, target, phonemeId),
+    };
+  },
+);
+
+/** Every letter of the target script beside its counterpart, in chart order. */
+export const comparison = memoize((known: ScriptId, target: ScriptId): readonly ComparisonRow[] =>
+  [...glyphsOf(target).keys()].map((id) => rowOf(known, target, id)),
+);
+
+/** What a sign that is spelled with nothing amounts to. */
+const BUILT_IN_VOWEL = 'a';
+
+function chartSpellingIn(script: ScriptId, phonemeId: PhonemeId): PhonemeId[] {
+  // A lone virama would not show that the addak doubles.
+  if (phonemeId === 'addak' && !hasLetter(script, phonemeId)) return ['ka', 'virama', 'ka'];
+  const spelling = spellingIn(script, phonemeId);
+  return spelling.length > 0 ? spelling : [BUILT_IN_VOWEL];
+}
+
+/** Of a stand-in with several parts, such as ரி or न्, the full letter. */
+function nearestIn(script: ScriptId, phonemeId: PhonemeId): PhonemeId {
+  const spelling = spellingIn(script, phonemeId);
+  return spelling.find((id) => !needsCarrier(id)) ?? spelling[0] ?? BUILT_IN_VOWEL;
+}

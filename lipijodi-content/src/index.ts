@@ -1,0 +1,11 @@
+export { comparison, rowOf } from './comparison';
+export { scriptDifferences } from './differences';
+export { carriersOf, faceOf } from './faces';
+export { joinedForms } from './joined-forms';
+export { lettersOf, teachingOrder } from './letters';
+export { scriptRuns } from './script-runs';
+export { scriptOf } from './scripts';
+export { syllablesOf } from './syllables';
+export { pairSyllables, soundsLike, transliterate } from './transliteration';
+export * from './types';
+export { wordsOf } from './words';

@@ -1,0 +1,55 @@
+import consonantNotes from '../data/notes/consonants.json';
+import markNotes from '../data/notes/marks.json';
+import vowelNotes from '../data/notes/vowels.json';
+import { memoize } from './memoize';
+import { allPhonemes, phonemeOf } from './phonemes';
+import type { PhonemeId } from './types';
+import { fillSlots, isFor, type Audience, type Pair } from './wording';
+
+export interface NoteRule extends Audience {
+  /** Phoneme ids, with spaces between. */
+  letters: string;
+  note: string;
+  /** What `{example}` stands for, by letter or by known script. */
+  example?: Partial<Record<string, string>>;
+}
+
+/** Every rule, the most particular first. */
+export const noteRules = memoize((): readonly NoteRule[] => [
+  ...vowelNotes,
+  ...consonantNotes,
+  ...markNotes,
+]);
+
+const rulesByLetter = memoize((): ReadonlyMap<PhonemeId, readonly NoteRule[]> => {
+  const rules = new Map<PhonemeId, NoteRule[]>();
+  for (const rule of noteRules()) {
+    for (const id of rule.letters.split(' ')) rules.set(id, [...(rules.get(id) ?? []), rule]);
+  }
+  return rules;
+});
+
+export function noteRuleFor(pair: Pair, phonemeId: PhonemeId): NoteRule | undefined {
+  return rulesByLetter()
+    .get(phonemeId)
+    ?.find((rule) => isFor(rule, pair));
+}
+
+export function noteFor(pair: Pair, phonemeId: PhonemeId): string | null {
+  const rule = noteRuleFor(pair, phonemeId);
+  if (!rule) return null;
+  const example = rule.example?.[phonemeId] ?? rule.example?.[pair.known];
+  const sentence = example ? rule.note.replace('{example}', example) : rule.note;
+  return fillSlots(sentence, pair, { this: phonemeId, ...classmatesOf(phonemeId) });
+}
+
+const CLASS_SIZE = 5;
+
+/** From ka to ma the chart runs in classes of five, such as ka kha ga gha nga. */
+function classmatesOf(phonemeId: PhonemeId): { hard?: PhonemeId; soft?: PhonemeId } {
+  const { order } = phonemeOf(phonemeId);
+  const sinceKa = order - phonemeOf('ka').order;
+  if (sinceKa < 0 || order > phonemeOf('ma').order) return {};
+  const first = order - (sinceKa % CLASS_SIZE);
+  return { hard: allPhonemes()[first]?.id, soft: allPhonemes()[first + 2]?.id };
+}

@@ -1,0 +1,54 @@
+import { textIn } from './glyphs';
+import { scriptOf } from './scripts';
+import { startsWithCombiningSign } from './transliteration/characters';
+import { isNorthern } from './transliteration/letter-kinds';
+import type { PhonemeId, ScriptId } from './types';
+
+export const DOTTED_CIRCLE = '◌';
+
+export interface Pair {
+  known: ScriptId;
+  target: ScriptId;
+}
+
+/** Whom a sentence is for: script ids, `north` or `south`, with spaces between. Left out: all. */
+export interface Audience {
+  known?: string;
+  target?: string;
+}
+
+export function isFor(audience: Audience, pair: Pair): boolean {
+  return covers(audience.known, pair.known) && covers(audience.target, pair.target);
+}
+
+function covers(scripts: string | undefined, script: ScriptId): boolean {
+  const region = isNorthern(script) ? 'north' : 'south';
+  return scripts?.split(' ').some((name) => name === script || name === region) ?? true;
+}
+
+/**
+ * Fills a sentence's slots. With `known` or `target` as the side: `{side}` is the script's name,
+ * `{sideLanguage}` its main language, and `{side:ka+sign-i}` those letters in that script.
+ * `aliases` gives further names for letters.
+ */
+export function fillSlots(
+  sentence: string,
+  pair: Pair,
+  aliases: Partial<Record<string, PhonemeId>> = {},
+): string {
+  return sentence.replace(
+    /\{(known|target)(?:(Language)|:([a-z+-]+))?\}/g,
+    (_slot, side: keyof Pair, language?: string, letters?: string) => {
+      const { id, name, languages } = scriptOf(pair[side]);
+      if (language) return languages[0] ?? name;
+      if (!letters) return name;
+      const phonemeIds = letters.split('+').map((letter) => aliases[letter] ?? letter);
+      return standingAlone(textIn(id, phonemeIds));
+    },
+  );
+}
+
+/** Gives a sign that would have nothing under it a dotted circle to sit on. */
+export function standingAlone(text: string): string {
+  return startsWithCombiningSign(text) ? DOTTED_CIRCLE + text : text;
+}
