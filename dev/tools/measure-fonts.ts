@@ -3,7 +3,14 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { comparison, SCRIPT_IDS, wordsOf, type Category, type ScriptId } from 'lipijodi-content';
+import {
+  comparison,
+  joinedForms,
+  SCRIPT_IDS,
+  wordsOf,
+  type Category,
+  type ScriptId,
+} from 'lipijodi-content';
 
 import {
   textWidth,
@@ -23,10 +30,13 @@ interface Alphabet {
   vowelSigns: string[];
   marks: string[];
   virama: string;
+  /** Its words and joined forms: only the pairs found here get a width of their own. */
+  sampleText: string;
 }
 
 function alphabetOf(script: ScriptId): Alphabet {
-  const rows = comparison(script === 'deva' ? 'beng' : 'deva', script);
+  const anyOther = script === 'deva' ? 'beng' : 'deva';
+  const rows = comparison(anyOther, script);
   const glyphsIn = (category: Category): string[] =>
     rows
       .filter((row) => row.category === category && !NEVER_JOINED.test(row.phonemeId))
@@ -39,6 +49,9 @@ function alphabetOf(script: ScriptId): Alphabet {
     vowelSigns: glyphsIn('vowelSign'),
     marks: glyphsIn('mark').filter((mark) => mark !== virama),
     virama,
+    sampleText: [...wordsOf(script), ...joinedForms(anyOther, script)]
+      .map(({ text }) => text)
+      .join(' '),
   };
 }
 
@@ -83,9 +96,8 @@ function measureWidths(alphabet: Alphabet, { shape }: Shaper): FontMetrics['widt
 
 /** `shortfall` is how much wider a text is than its estimate with a join that adds nothing. */
 function measureJoins(
-  { consonants, vowelSigns, marks, virama }: Alphabet,
+  { consonants, vowelSigns, marks, virama, sampleText }: Alphabet,
   shortfall: (text: string) => number,
-  isCommon: (pair: string) => boolean,
 ): FontMetrics['joins'] {
   const endings = [virama, ...combine(['', ...vowelSigns], ['', ...marks])];
   const pairs = consonants.flatMap((first) =>
@@ -105,7 +117,7 @@ function measureJoins(
   }
   for (const { text, sides, added } of pairs) {
     const bound = Math.min(...sides.map((side) => joins[side] ?? anyJoin));
-    if (added < bound - TOLERANCE_UNITS && isCommon(text)) joins[text] = added;
+    if (added < bound - TOLERANCE_UNITS && sampleText.includes(text)) joins[text] = added;
   }
   return joins;
 }
@@ -134,7 +146,7 @@ function measureLineHeight(alphabet: Alphabet, { shape, middle }: Shaper): numbe
   return toUnits(2 * reach);
 }
 
-function measureFont(script: ScriptId, alphabet: Alphabet, shaper: Shaper): FontMetrics {
+function measureFont(alphabet: Alphabet, shaper: Shaper): FontMetrics {
   const unjoined = {
     centreShift: measureCentreShift(alphabet, shaper),
     gap: measureGap(alphabet, shaper),
@@ -144,7 +156,6 @@ function measureFont(script: ScriptId, alphabet: Alphabet, shaper: Shaper): Font
   const joins = measureJoins(
     alphabet,
     (text) => toUnits(shaper.shape(text).width) - textWidth(text, unjoined),
-    (pair) => wordsOf(script).some((word) => word.text.includes(pair)),
   );
   return { ...unjoined, joins };
 }
@@ -155,7 +166,7 @@ async function main(): Promise<void> {
     const alphabet = alphabetOf(script);
     const shaper = await loadShaper(script);
     table.lineHeight = Math.max(table.lineHeight, measureLineHeight(alphabet, shaper));
-    table.fonts[script] = measureFont(script, alphabet, shaper);
+    table.fonts[script] = measureFont(alphabet, shaper);
     console.log(`Measured ${script}`);
   }
   await writeFile(TABLE_FILE, `${JSON.stringify(table, null, 2)}\n`);
