@@ -77,3 +77,11 @@ describe.each(SCRIPT_IDS)('%s, against HarfBuzz', async (script) => {
     expect(Math.abs(shiftedCentre - middle)).toBeLessThan(0.07);
   });
 });
+
+it.each([
+  ['a vowel letter after a virama, which joins nothing', 'ಹೆಚ್ಐವಿ', 'knda'],
+  ['a fused pair that a third consonant pulls apart', 'द्ध्वा', 'deva'],
+] as const)('leaves room for %s', async (_, text, script) => {
+  const { shape } = await loadShaper(script);
+  expect(textWidthEm(text, script)).toBeGreaterThanOrEqual(shape(text).width);
+});

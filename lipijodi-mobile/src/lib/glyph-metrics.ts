@@ -23,8 +23,9 @@ const UNLISTED_WIDTH = UNITS_PER_EM;
 
 const NUKTA = '[\u093C\u09BC\u0A3C]';
 const VIRAMA = '[\u094D\u09CD\u0A4D\u0ACD\u0BCD\u0C4D\u0CCD\u0D4D]';
+const CONSONANT = '[क-हক-হਕ-ਹક-હக-ஹక-హಕ-ಹക-ഹ]';
 const LETTER = `\\P{M}${NUKTA}?`;
-const CLUSTER = `${LETTER}(?:(${VIRAMA})(?=\\p{L})${LETTER})*`;
+const CLUSTER = `${LETTER}(?:(${VIRAMA})${CONSONANT}${NUKTA}?)*`;
 // The cluster is missing for a lone sign, which the font draws on a dotted circle.
 const SYLLABLE = new RegExp(`(?!$)(${CLUSTER})?(\\p{M}*)`, 'gu');
 
@@ -43,7 +44,7 @@ export function textWidth(text: string, { gap, widths, joins }: FontMetrics): nu
     // A letter that has joined one neighbour may not join the next, so only one join counts.
     if (virama) {
       const [first, second] = letters;
-      const keys = [first + virama + second, first + virama, virama + second, virama];
+      const keys = [cluster, first + virama, virama + second, virama];
       total += Math.min(...keys.map((key) => joins[key] ?? UNLISTED_WIDTH));
     }
   }
