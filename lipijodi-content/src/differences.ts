@@ -3,7 +3,7 @@ import { memoize } from './memoize';
 import type { ScriptId } from './types';
 import { fillSlots, isFor } from './wording';
 
-export const MAX_DIFFERENCES = 4;
+const MAX_DIFFERENCES = 4;
 
 /** How the target differs from the reader's own script, most useful first. */
 export const scriptDifferences = memoize((known: ScriptId, target: ScriptId): readonly string[] =>

@@ -1,5 +1,5 @@
 import { spellingIn, textIn } from './glyphs';
-import { soundOf } from './labels';
+import { labelsOf, soundOf } from './labels';
 import { letterOf, phonemeIdsOf } from './letters';
 import { memoize } from './memoize';
 import { needsCarrier } from './phonemes';
@@ -38,13 +38,20 @@ function isWrittenEverywhere(consonant: PhonemeId, sign: PhonemeId): boolean {
   });
 }
 
+function isCarrier(script: ScriptId, consonant: PhonemeId, sign: PhonemeId): boolean {
+  // ന്, ত্ and रि would have the same answer as the letters ൻ, ৎ and ऋ, which have their own cards.
+  const soundsLikeLetter = labelsOf(script).has(soundOf(script, [consonant, sign]));
+  return !soundsLikeLetter && isWrittenEverywhere(consonant, sign);
+}
+
 /**
  * The consonants to show a sign or mark on, in chart order. Each makes a real syllable in every
  * script, so both sides of a card are real. Empty if the letter stands alone or has a fixed face.
+ * For all that one script writes, see `syllablesOf`.
  */
 export const carriersOf = memoize((script: ScriptId, phonemeId: PhonemeId): readonly PhonemeId[] =>
   hasVaryingCarrier(script, phonemeId)
-    ? phonemeIdsOf(script, 'consonant').filter((id) => isWrittenEverywhere(id, phonemeId))
+    ? phonemeIdsOf(script, 'consonant').filter((id) => isCarrier(script, id, phonemeId))
     : [],
 );
 
@@ -54,7 +61,7 @@ function hasVaryingCarrier(script: ScriptId, phonemeId: PhonemeId): boolean {
 
 /** The first of `carriersOf`, without the cost of the rest: a chart needs one for every sign. */
 function usualCarrierOf(script: ScriptId, phonemeId: PhonemeId): PhonemeId | undefined {
-  return phonemeIdsOf(script, 'consonant').find((id) => isWrittenEverywhere(id, phonemeId));
+  return phonemeIdsOf(script, 'consonant').find((id) => isCarrier(script, id, phonemeId));
 }
 
 function rowsOfFace(script: ScriptId, phonemeId: PhonemeId, carrierId: PhonemeId): Rows {

@@ -3,6 +3,9 @@ import nearest from '../data/nearest.json';
 import { memoize } from './memoize';
 import type { PhonemeId, ScriptId } from './types';
 
+/** What a sign sits on when it has no letter under it. */
+export const DOTTED_CIRCLE = '◌';
+
 const NEAREST: Record<PhonemeId, Partial<Record<ScriptId | 'default', PhonemeId[]>>> = nearest;
 
 /** The script's everyday alphabet, in chart order. */

@@ -1,11 +1,11 @@
 import forms from '../data/joined-forms.json';
-import { glyphIn } from './glyphs';
+import { DOTTED_CIRCLE, glyphIn } from './glyphs';
 import { soundOf } from './labels';
 import { memoize } from './memoize';
 import { transliterate } from './transliteration';
+import { startsWithCombiningSign } from './transliteration/characters';
 import { readerOf } from './transliteration/read-word';
 import type { JoinedForm, ScriptId } from './types';
-import { standingAlone } from './wording';
 
 const KINDS = ['syllable', 'conjunct'] as const;
 const FORMS: Record<ScriptId, Partial<Record<JoinedForm['kind'], string>>> = forms;
@@ -32,5 +32,6 @@ function knownTextOf(text: string, known: ScriptId, target: ScriptId): string {
   if (known !== 'guru') return transliterate(text, target, known);
   // Gurmukhi marks a doubled letter on the vowel before it, so lend it one: ಕ್ಕ is ◌ੱਕ.
   const afterVowel = transliterate(glyphIn(target, 'a') + text, target, known);
-  return standingAlone(afterVowel.slice(glyphIn(known, 'a').length));
+  const form = afterVowel.slice(glyphIn(known, 'a').length);
+  return startsWithCombiningSign(form) ? DOTTED_CIRCLE + form : form;
 }

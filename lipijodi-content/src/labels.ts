@@ -26,6 +26,11 @@ export const labelOf = memoize((script: ScriptId, phonemeId: PhonemeId): string 
   return fullLabelsOf(script).has(plain) ? label : plain;
 });
 
+export const labelsOf = memoize(
+  (script: ScriptId): ReadonlySet<string> =>
+    new Set([...glyphsOf(script).keys()].map((id) => labelOf(script, id))),
+);
+
 /** The label of letters written together: ma and sign-i give "mi", pa, virama and ra "pra". */
 export function soundOf(script: ScriptId, phonemeIds: readonly PhonemeId[]): string {
   return phonemeIds.reduce((sound, id) => {

@@ -2,9 +2,10 @@ import consonantNotes from '../data/notes/consonants.json';
 import markNotes from '../data/notes/marks.json';
 import vowelNotes from '../data/notes/vowels.json';
 import { memoize } from './memoize';
+import type { Pair } from './pairs';
 import { allPhonemes, phonemeOf } from './phonemes';
 import type { PhonemeId } from './types';
-import { fillSlots, isFor, type Audience, type Pair } from './wording';
+import { fillSlots, isFor, type Audience } from './wording';
 
 export interface NoteRule extends Audience {
   /** Phoneme ids, with spaces between. */

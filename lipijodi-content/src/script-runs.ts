@@ -1,7 +1,7 @@
+import { DOTTED_CIRCLE } from './glyphs';
 import { memoize } from './memoize';
 import { blockOf, ZWJ, ZWNJ } from './transliteration/characters';
 import { SCRIPT_IDS, type ScriptId, type ScriptRun } from './types';
-import { DOTTED_CIRCLE } from './wording';
 
 /** These take the script of their neighbour. Unicode files everyone's dandas under Devanagari. */
 const SHARED = [DOTTED_CIRCLE, ZWNJ, ZWJ, '।', '॥'];

@@ -59,6 +59,7 @@ export interface FalseFriend {
 export interface ComparisonRow {
   phonemeId: PhonemeId;
   category: Category;
+  /** For a sign this is its bare sound, such as "-aa"; `face.label` has the whole syllable. */
   label: string;
   glyph: string;
   knownGlyph: string;

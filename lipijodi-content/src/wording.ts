@@ -1,15 +1,8 @@
 import { textIn } from './glyphs';
+import type { Pair } from './pairs';
 import { scriptOf } from './scripts';
-import { startsWithCombiningSign } from './transliteration/characters';
 import { isNorthern } from './transliteration/letter-kinds';
 import type { PhonemeId, ScriptId } from './types';
-
-export const DOTTED_CIRCLE = '◌';
-
-export interface Pair {
-  known: ScriptId;
-  target: ScriptId;
-}
 
 /** Whom a sentence is for: script ids, `north` or `south`, with spaces between. Left out: all. */
 export interface Audience {
@@ -43,12 +36,7 @@ export function fillSlots(
       if (language) return languages[0] ?? name;
       if (!letters) return name;
       const phonemeIds = letters.split('+').map((letter) => aliases[letter] ?? letter);
-      return standingAlone(textIn(id, phonemeIds));
+      return textIn(id, phonemeIds);
     },
   );
-}
-
-/** Gives a sign that would have nothing under it a dotted circle to sit on. */
-export function standingAlone(text: string): string {
-  return startsWithCombiningSign(text) ? DOTTED_CIRCLE + text : text;
 }
