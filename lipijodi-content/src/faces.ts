@@ -33,6 +33,7 @@ function counterpartIn(script: ScriptId, rows: Rows): Rows {
 
 function isWrittenEverywhere(consonant: PhonemeId, sign: PhonemeId): boolean {
   return SCRIPT_IDS.every((script) => {
+    if (spellingIn(script, consonant).length > 1) return false;
     const [ownConsonant, ownSign] = counterpartIn(script, [consonant, sign]);
     return !ownConsonant || !ownSign || isWritten(script, ownConsonant, ownSign);
   });
