@@ -50,6 +50,8 @@ const RARE_LETTERS: readonly (readonly [characters: string, rows: Rows])[] = [
   ['\u0D4E', ['chillu-r']],
   ['\u0A75', ['virama', 'ya']],
   ['\u0D3B\u0D3C', ['virama']],
+  ['\u09FC\u0C04\u0CF3\u0D00\u0D04', ['anusvara']],
+  ['\u0900\u0C00\u0C80', ['candrabindu']],
   ['ೱೲ', ['visarga']],
 ];
 

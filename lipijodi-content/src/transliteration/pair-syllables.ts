@@ -3,7 +3,7 @@ import { startsWithCombiningSign } from './characters';
 import { isBase } from './letter-kinds';
 import { readerOf } from './read-word';
 import type { Rows } from './rewrite';
-import { splitText, withPlainDigits } from './split-text';
+import { digitWriterOf, splitterOf } from './split-text';
 import { syllableStarts } from './syllable-starts';
 import { respellerOf, writerOf } from './transliterate';
 
@@ -12,10 +12,10 @@ import { respellerOf, writerOf } from './transliterate';
  * What lies between two words is a piece of its own.
  */
 export function pairSyllables(text: string, from: ScriptId, to: ScriptId): readonly Spelling[] {
-  const pieces = splitText(text, from).flatMap((stretch) =>
+  const pieces = splitterOf(from)(text).flatMap((stretch) =>
     stretch.isWord
       ? pairWord(stretch.text, from, to)
-      : { text: stretch.text, knownText: withPlainDigits(stretch.text, from) },
+      : { text: stretch.text, knownText: digitWriterOf(from)(stretch.text) },
   );
   return mergeFragments(pieces);
 }

@@ -1,17 +1,10 @@
 import { memoize } from '../memoize';
+import { scriptOf } from '../scripts';
 import type { PhonemeId, ScriptId } from '../types';
-import { readingsOf } from './characters';
-import { categoryOf } from './letter-kinds';
-import {
-  become,
-  DROP,
-  swapRuns,
-  type Edit,
-  type Rows,
-  type Step,
-  type TracedWord,
-} from './rewrite';
-import { tidierOf } from './tidy';
+import { blockOf, readingsOf } from './characters';
+import { categoryOf, endsDeadConsonant, oneOf } from './letter-kinds';
+import { become, DROP, type Edit, type Rows, type Step, type TracedWord } from './rewrite';
+import { tidierFor } from './tidy';
 
 export interface WrittenWord extends TracedWord {
   /** The tidied word, into which `origins` point. */
@@ -20,17 +13,23 @@ export interface WrittenWord extends TracedWord {
 
 /** T1, second half: turns a word into rows. Joiners, avagraha and a stray nukta have none. */
 export const readerOf = memoize((script: ScriptId): ((typed: string) => WrittenWord) => {
-  const tidy = tidierOf(script);
+  const tidy = tidierFor(script);
   const readings = readingsOf(script);
+  // An array and a set of numbers, since this loop runs for every character.
+  const { unicodeBase } = scriptOf(script);
+  const singles = blockOf(script).map((character) => readings.get(character));
+  const secondHalves = new Set(
+    [...readings.keys()].filter((key) => key.length === 2).map((key) => key.charCodeAt(1)),
+  );
 
   return (typed) => {
     const text = tidy(typed);
     const rows: PhonemeId[] = [];
     const origins: number[] = [];
-    for (let at = 0; at < text.length;) {
-      const two = text.slice(at, at + 2);
-      const letter = readings.has(two) ? two : text[at]!;
-      for (const id of readings.get(letter) ?? []) {
+    for (let at = 0; at < text.length; at++) {
+      const mayBeTwo = at + 1 < text.length && secondHalves.has(text.charCodeAt(at + 1));
+      const twoAsOne = mayBeTwo ? readings.get(text.slice(at, at + 2)) : undefined;
+      for (const id of twoAsOne ?? singles[text.charCodeAt(at) - unicodeBase] ?? []) {
         if (rows.length > 0 && isSignOnVowel(rows[rows.length - 1]!, id)) {
           rows[rows.length - 1] = id.replace('sign-', '');
         } else {
@@ -38,7 +37,7 @@ export const readerOf = memoize((script: ScriptId): ((typed: string) => WrittenW
           origins.push(at);
         }
       }
-      at += letter.length;
+      if (twoAsOne) at++;
     }
     return { text, rows, origins };
   };
@@ -49,13 +48,18 @@ function isSignOnVowel(previous: PhonemeId, id: PhonemeId): boolean {
   return categoryOf(previous) === 'vowel' && categoryOf(id) === 'vowelSign';
 }
 
+const isBatCarrier = oneOf('a', 'aa', 'ee');
+
 /** অ্যা and ಆ್ಯ are one vowel, that of English "bat". */
-const readBatVowel = swapRuns(
-  [['a', 'virama', 'ya', 'sign-aa'], ['candra-e']],
-  [['ee', 'virama', 'ya', 'sign-aa'], ['candra-e']],
-  [['aa', 'virama', 'ya', 'sign-aa'], ['candra-e']],
-  [['aa', 'virama', 'ya'], ['candra-e']],
-);
+function readBatVowel(rows: Rows, at: number): Edit | null {
+  if (rows[at + 1] !== 'virama' || rows[at + 2] !== 'ya' || !isBatCarrier(rows[at])) return null;
+  return { count: rows[at + 3] === 'sign-aa' ? 4 : 3, rows: ['candra-e'] };
+}
+
+/** A chillu has no vowel for a virama to remove. */
+function dropViramaOnChillu(rows: Rows, at: number): Edit | null {
+  return rows[at] === 'virama' && endsDeadConsonant(rows[at - 1]) ? DROP : null;
+}
 
 /** ു് is today's ്, and ൻറ is today's ന്റ. */
 function readOlderMalayalam(rows: Rows, at: number): Edit | null {
@@ -67,5 +71,5 @@ function readOlderMalayalam(rows: Rows, at: number): Edit | null {
 export const READING_STEPS: Partial<Record<ScriptId, readonly Step[]>> = {
   beng: [readBatVowel],
   knda: [readBatVowel],
-  mlym: [readOlderMalayalam],
+  mlym: [dropViramaOnChillu, readOlderMalayalam],
 };

@@ -30,8 +30,10 @@ export function hasRun(rows: Rows, at: number, run: Rows): boolean {
 /** A step that swaps each run of rows for the one beside it. The first that fits wins. */
 export function swapRuns(...swaps: readonly (readonly [Rows, Rows])[]): Step {
   return (rows, at) => {
-    const swap = swaps.find(([run]) => hasRun(rows, at, run));
-    return swap ? { count: swap[0].length, rows: swap[1] } : null;
+    for (const [run, replacement] of swaps) {
+      if (hasRun(rows, at, run)) return { count: run.length, rows: replacement };
+    }
+    return null;
   };
 }
 

@@ -1,12 +1,12 @@
 import { spellingIn } from '../glyphs';
 import type { ScriptId, Word } from '../types';
 import { readerOf } from './read-word';
-import { splitText } from './split-text';
+import { splitterOf } from './split-text';
 import { syllableStarts } from './syllable-starts';
 
 /** The distinct rows of the script's own chart that the text is written with, and its syllables. */
 export function spell(text: string, script: ScriptId): Pick<Word, 'phonemeIds' | 'syllableCount'> {
-  const words = splitText(text, script)
+  const words = splitterOf(script)(text)
     .filter((stretch) => stretch.isWord)
     .map((stretch) => readerOf(script)(stretch.text));
   const rows = [...new Set(words.flatMap((word) => word.rows))];

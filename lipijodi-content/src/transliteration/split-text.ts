@@ -8,41 +8,38 @@ export interface Stretch {
   isWord: boolean;
 }
 
-const patternsOf = memoize((script: ScriptId): { word: RegExp; digit: RegExp } => {
-  const only = (kind: RegExp): string =>
-    blockOf(script)
-      .filter((character) => kind.test(character))
-      .join('');
-  const letters = only(/[\p{L}\p{M}]/u);
-  return {
-    // An invisible character belongs to a word only if it touches one, so emoji keep their joiners.
-    // The look-behind stops a long run of them from being scanned once for each.
-    word: new RegExp(
-      `(?<![${INVISIBLES}])[${INVISIBLES}]*[${letters}][${letters}${INVISIBLES}]*`,
-      'g',
-    ),
-    digit: new RegExp(`[${only(/\p{Nd}/u)}]`, 'g'),
+function charactersOf(script: ScriptId, kind: RegExp): string {
+  return blockOf(script)
+    .filter((character) => kind.test(character))
+    .join('');
+}
+
+/** Cuts text into the script's words and whatever lies between them. */
+export const splitterOf = memoize((script: ScriptId): ((text: string) => Stretch[]) => {
+  const letters = charactersOf(script, /[\p{L}\p{M}]/u);
+  // An invisible character belongs to a word only if it touches one, so emoji keep their joiners.
+  // The look-behind stops a long run of them from being scanned once for each.
+  const word = new RegExp(
+    `(?<![${INVISIBLES}])[${INVISIBLES}]*[${letters}][${letters}${INVISIBLES}]*`,
+    'g',
+  );
+
+  return (text) => {
+    const stretches: Stretch[] = [];
+    let end = 0;
+    for (let match = word.exec(text); match; match = word.exec(text)) {
+      if (match.index > end) stretches.push({ text: text.slice(end, match.index), isWord: false });
+      stretches.push({ text: match[0], isWord: true });
+      end = word.lastIndex;
+    }
+    if (end < text.length) stretches.push({ text: text.slice(end), isWord: false });
+    return stretches;
   };
 });
 
-/** Cuts text into the script's words and whatever lies between them. */
-export function splitText(text: string, script: ScriptId): Stretch[] {
-  const { word } = patternsOf(script);
-  const stretches: Stretch[] = [];
-  let end = 0;
-  for (let match = word.exec(text); match; match = word.exec(text)) {
-    if (match.index > end) stretches.push({ text: text.slice(end, match.index), isWord: false });
-    stretches.push({ text: match[0], isWord: true });
-    end = word.lastIndex;
-  }
-  if (end < text.length) stretches.push({ text: text.slice(end), isWord: false });
-  return stretches;
-}
-
-const ZERO_OFFSET = 0x66;
-
-export function withPlainDigits(text: string, script: ScriptId): string {
-  return text.replace(patternsOf(script).digit, (digit) =>
-    String(blockOf(script).indexOf(digit) - ZERO_OFFSET),
-  );
-}
+/** Turns the script's digits into 0–9, and leaves all else as it is. */
+export const digitWriterOf = memoize((script: ScriptId): ((text: string) => string) => {
+  const digits = charactersOf(script, /\p{Nd}/u);
+  const digit = new RegExp(`[${digits}]`, 'g');
+  return (text) => text.replace(digit, (found) => String(digits.indexOf(found)));
+});

@@ -7,31 +7,46 @@ import { readerOf, READING_STEPS } from './read-word';
 import { applySteps, type Rows, type TracedWord } from './rewrite';
 import { soundSteps } from './sound-steps';
 import { spellingSteps } from './spelling-steps';
-import { splitText, withPlainDigits } from './split-text';
+import { digitWriterOf, splitterOf } from './split-text';
 
 type Line = 'letters' | 'sounds';
 
 /** The text letter for letter, in the everyday alphabet of `to`. Other text passes through. */
 export function transliterate(text: string, from: ScriptId, to: ScriptId): string {
-  return convert(text, from, to, 'letters');
+  return converterOf(from, to, 'letters')(text);
 }
 
 /** The text as it is said. Equal to `transliterate` wherever the letters do not mislead. */
 export function soundsLike(text: string, from: ScriptId, to: ScriptId): string {
-  return convert(text, from, to, 'sounds');
+  return converterOf(from, to, 'sounds')(text);
 }
 
-function convert(text: string, from: ScriptId, to: ScriptId, line: Line): string {
+type Converter = (text: string) => string;
+type ByScript<Value> = Partial<Record<ScriptId, Value>>;
+
+// Not `memoize`, which takes a good part of a word's time just to build its key.
+const converters: Record<Line, ByScript<ByScript<Converter>>> = { letters: {}, sounds: {} };
+
+function converterOf(from: ScriptId, to: ScriptId, line: Line): Converter {
+  const fromSource = (converters[line][from] ??= {});
+  return (fromSource[to] ??= buildConverter(from, to, line));
+}
+
+function buildConverter(from: ScriptId, to: ScriptId, line: Line): Converter {
+  const split = splitterOf(from);
   const read = readerOf(from);
   const respell = respellerOf(from, to, line);
   const write = writerOf(to);
-  return splitText(text, from)
-    .map((stretch) =>
-      stretch.isWord
+  const writeDigits = digitWriterOf(from);
+  return (text) => {
+    let result = '';
+    for (const stretch of split(text)) {
+      result += stretch.isWord
         ? write(respell(read(stretch.text)).rows)
-        : withPlainDigits(stretch.text, from),
-    )
-    .join('');
+        : writeDigits(stretch.text);
+    }
+    return result;
+  };
 }
 
 /** The whole-word pass, from the rows that were read to the rows that will be written. */
@@ -56,5 +71,5 @@ function isLoneLetter(rows: Rows): boolean {
 /** Writes each row as the chart does, so nothing outside the everyday alphabet can come out. */
 export const writerOf = memoize((script: ScriptId): ((rows: Rows) => string) => {
   const glyphs = new Map(allPhonemes().map(({ id }) => [id, glyphIn(script, id)]));
-  return (rows) => rows.map((id) => glyphs.get(id)).join('');
+  return (rows) => rows.reduce((text, id) => text + glyphs.get(id), '');
 });
