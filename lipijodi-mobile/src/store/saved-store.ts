@@ -1,0 +1,77 @@
+import type { GenericSchema } from 'valibot';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { decode, encode, type Fault, type KeyValueStorage } from '@/lib/versioned-json';
+import type { InTurn } from '@/store/turns';
+
+export interface Saved<T> {
+  value: T;
+  /** Storage has been read. */
+  loaded: boolean;
+  /** Set while the stored value cannot be used; `value` is then not to be trusted. */
+  fault: Fault | null;
+}
+
+/** A zustand store that mirrors one storage key. Every change is written first, shown second. */
+export interface SavedStore<T> extends Omit<StoreApi<Saved<T>>, 'setState'> {
+  load: () => Promise<Saved<T>>;
+  /** Changes the latest stored value. Rejects, changing nothing, if it cannot be read or written. */
+  update: (change: (latest: T) => T | Promise<T>) => Promise<T>;
+  /** Writes over whatever is there, readable or not, so only a learner's own choice calls it. */
+  overwrite: (make: () => T) => Promise<T>;
+}
+
+export interface Disk {
+  storage: KeyValueStorage;
+  inTurn: InTurn;
+}
+
+/** `blank` stands in for the value until one is stored. */
+export function createSavedStore<T extends object>(
+  { storage, inTurn }: Disk,
+  key: string,
+  schema: GenericSchema<unknown, T>,
+  blank: T,
+): SavedStore<T> {
+  const unread: Saved<T> = { value: blank, loaded: false, fault: null };
+  const { setState, ...store } = createStore(() => unread);
+  let shownText: string | null | undefined;
+
+  async function read(): Promise<Saved<T>> {
+    const text = await storage.getItem(key);
+    if (text !== shownText || store.getState().fault) {
+      shownText = text;
+      const decoded = text === null ? { value: blank } : decode(text, schema);
+      setState({ loaded: true, fault: null, ...decoded });
+    }
+    return store.getState();
+  }
+
+  async function write(value: T): Promise<T> {
+    const text = encode(value);
+    await storage.setItem(key, text);
+    shownText = text;
+    setState({ value, loaded: true, fault: null });
+    return value;
+  }
+
+  async function load(): Promise<Saved<T>> {
+    await read().catch(() => setState({ loaded: true, fault: 'damaged' }));
+    return store.getState();
+  }
+
+  async function update(change: (latest: T) => T | Promise<T>): Promise<T> {
+    // Read again every time, because a second browser tab may have written since.
+    const { value, fault } = await read();
+    if (fault) throw new Error(`${key} is ${fault}, so it was left as it is.`);
+    const next = await change(value);
+    return next === value ? value : write(next);
+  }
+
+  return {
+    ...store,
+    load: () => inTurn(load),
+    update: (change) => inTurn(() => update(change)),
+    overwrite: (make) => inTurn(() => write(make())),
+  };
+}
