@@ -1,3 +1,4 @@
+const defaultTheme = require('tailwindcss/defaultTheme');
 const plugin = require('tailwindcss/plugin');
 
 const { PALETTE } = require('./src/lib/palette');
@@ -10,6 +11,15 @@ const variables = (colors) =>
   );
 const tokens = Object.keys(PALETTE.light).map(kebabCase);
 
+// A phone's text size setting enlarges text alone. In pixels, a browser's does the same.
+const inPixels = (scale) =>
+  Object.fromEntries(
+    Object.entries(scale).map(([name, size]) => [
+      name,
+      size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
+    ]),
+  );
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
@@ -21,7 +31,8 @@ module.exports = {
       transparent: 'transparent',
       ...Object.fromEntries(tokens.map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`])),
     },
-    extend: { borderRadius: { card: '20px' } },
+    spacing: inPixels(defaultTheme.spacing),
+    borderRadius: { ...inPixels(defaultTheme.borderRadius), card: '20px' },
   },
   plugins: [
     plugin(({ addBase }) =>

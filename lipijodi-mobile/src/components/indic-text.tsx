@@ -1,0 +1,69 @@
+import { scriptOf, type ScriptId } from 'lipijodi-content';
+import type { ReactNode } from 'react';
+import { Text, type TextStyle } from 'react-native';
+
+import { type Tone, TONE_CLASSES } from '@/components/ui/ui-text';
+import { useScriptFont } from '@/lib/fonts';
+import { centreShiftEm, LINE_HEIGHT_EM, textWidthEm } from '@/lib/glyph-metrics';
+
+/** Spare width that takes no room in the layout: Android clips ink that overhangs the text's box. */
+const OVERHANG_EM = 0.3;
+
+const UNTIL_FONT_LOADS: TextStyle = { opacity: 0 };
+
+interface Fit {
+  /** The font size, unless the text would then be wider than `maxWidth`. */
+  size: number;
+  maxWidth: number;
+  /** The height that it takes in the layout, for a tile lower than its tall line. */
+  height?: number;
+  align?: 'center' | 'left';
+}
+
+interface IndicTextProps {
+  script: ScriptId;
+  tone: Tone;
+  /** Left out inside a sentence, where the text takes the size around it. */
+  fit?: Fit;
+  testID?: string;
+  children: string;
+}
+
+/** Draws all Indic text: in the script's own font, on one line, never clipped. */
+export function IndicText({ script, tone, fit, testID, children }: IndicTextProps): ReactNode {
+  const font = useScriptFont(script);
+  const language = scriptOf(script).ttsLocale;
+  return (
+    <Text
+      testID={testID}
+      lang={language}
+      accessibilityLanguage={language}
+      allowFontScaling={!fit}
+      className={TONE_CLASSES[tone]}
+      style={[font ?? UNTIL_FONT_LOADS, fit && fittedStyle(children, script, fit)]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+// Sized from a table, not by measuring, so nothing jumps and every platform agrees.
+function fittedStyle(text: string, script: ScriptId, fit: Fit): TextStyle {
+  const widthEm = textWidthEm(text, script);
+  const fontSize = Math.min(fit.size, Math.floor(fit.maxWidth / widthEm));
+  const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_EM);
+  const overhang = OVERHANG_EM * fontSize;
+  const align = fit.align ?? 'center';
+  return {
+    fontSize,
+    lineHeight,
+    height: lineHeight,
+    width: widthEm * fontSize + overhang,
+    marginLeft: align === 'center' ? -overhang / 2 : 0,
+    marginRight: align === 'center' ? -overhang / 2 : -overhang,
+    marginVertical: ((fit.height ?? lineHeight) - lineHeight) / 2,
+    top: centreShiftEm(script) * fontSize,
+    flexShrink: 0,
+    textAlign: align,
+  };
+}

@@ -1,0 +1,59 @@
+import type { ScriptId } from 'lipijodi-content';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { UiText } from '@/components/ui/ui-text';
+import { useSpeech } from '@/hooks/use-speech';
+import { t } from '@/i18n/translate';
+
+interface SpeakerButtonProps {
+  script: ScriptId;
+  text: string;
+  label?: string;
+}
+
+export function SpeakerButton({
+  script,
+  text,
+  label = t('speech.listen'),
+}: SpeakerButtonProps): ReactNode {
+  const speak = useSpeech(script);
+  return (
+    <IconButton
+      variant="round"
+      icon={speak ? Volume2 : VolumeOff}
+      label={label}
+      accessibilityHint={speak ? undefined : t('speech.noVoice')}
+      disabled={!speak}
+      onPress={() => speak?.(text)}
+    />
+  );
+}
+
+interface SpokenLineProps extends SpeakerButtonProps {
+  /** Follows the hint when there is no voice. */
+  advice?: string;
+  children?: ReactNode;
+}
+
+/** A caption with the speaker beside it, and the reason below when it cannot speak. */
+export function SpokenLine({ advice, children, ...speaker }: SpokenLineProps): ReactNode {
+  const hasVoice = useSpeech(speaker.script) !== null;
+  const hints = hasVoice ? [] : [t('speech.noVoice'), advice].filter((hint) => hint !== undefined);
+  return (
+    <View className="max-w-full items-center gap-1">
+      <View className="max-w-full flex-row items-center gap-3">
+        {children}
+        <SpeakerButton {...speaker} />
+      </View>
+      {hints.map((hint) => (
+        <UiText key={hint} variant="small" tone="muted" className="text-center">
+          {hint}
+        </UiText>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { type GestureResponderEvent, Pressable, type PressableProps } from 'react-native';
+
+import { isDoubleTap, type Tap } from '@/lib/double-tap';
+import { pressOnSpace } from '@/web/keys';
+
+// Shared by all controls, because a double tap's second half usually lands on a different one.
+let lastTap: Tap | null = null;
+
+function acceptTap(
+  { nativeEvent, timeStamp }: GestureResponderEvent,
+  repeatable: boolean,
+): boolean {
+  const tap = { x: nativeEvent.pageX, y: nativeEvent.pageY, atMs: timeStamp };
+  if (!repeatable && isDoubleTap(lastTap, tap)) return false;
+  lastTap = tap;
+  return true;
+}
+
+export interface TappableProps extends Omit<PressableProps, 'onPress' | 'children'> {
+  onPress: () => void;
+  /** For controls that people tap in quick runs, such as a stepper. */
+  repeatable?: boolean;
+  children?: ReactNode;
+}
+
+/** The base of every control: it has a role, shows the press, and takes a double tap as one. */
+export function Tappable({
+  onPress,
+  repeatable = false,
+  role = 'button',
+  className,
+  ...rest
+}: TappableProps): ReactNode {
+  return (
+    <Pressable
+      role={role}
+      className={clsx('active:opacity-70 web:select-none', className)}
+      onPress={(event) => acceptTap(event, repeatable) && onPress()}
+      {...(role !== 'button' && !rest.disabled && pressOnSpace(onPress))}
+      {...rest}
+    />
+  );
+}

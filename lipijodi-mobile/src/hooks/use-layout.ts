@@ -1,0 +1,38 @@
+import { useWindowDimensions } from 'react-native';
+
+import { BROWSER_TEXT_SCALE } from '@/web/text-scale';
+
+export const COLUMN_MAX_PX = 480;
+export const GUTTER_PX = 20;
+
+/** A panel's padding and border, on one side. */
+const PANEL_INSET_PX = 17;
+const SHORT_SCREEN_PX = 700;
+const NARROW_SCREEN_PX = 360;
+const LARGE_TEXT_SCALE = 1.3;
+
+export interface Layout {
+  /** The room between the gutters. */
+  contentWidth: number;
+  /** The room inside a full-width panel. */
+  panelWidth: number;
+  /** Tiles and glyphs give way, because the screen is short or the text is large. */
+  isTight: boolean;
+  /** Ornaments beside text give way, because the screen is narrow or the text is large. */
+  isNarrow: boolean;
+  /** Things that sit side by side need to stack. */
+  hasLargeText: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const contentWidth = Math.min(width, COLUMN_MAX_PX) - 2 * GUTTER_PX;
+  const hasLargeText = fontScale * BROWSER_TEXT_SCALE > LARGE_TEXT_SCALE;
+  return {
+    contentWidth,
+    panelWidth: contentWidth - 2 * PANEL_INSET_PX,
+    isTight: hasLargeText || height < SHORT_SCREEN_PX,
+    isNarrow: hasLargeText || width < NARROW_SCREEN_PX,
+    hasLargeText,
+  };
+}
