@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { Panel } from '@/components/ui/panel';
+import { UiText } from '@/components/ui/ui-text';
+import { useColors } from '@/hooks/use-colors';
+import { t } from '@/i18n/translate';
+import { MASTERY_LEVELS, type MasteryCounts } from '@/learning/mastery';
+import { HeatShape } from '@/screens/progress/heat-shape';
+
+const BEST_FIRST = [...MASTERY_LEVELS].reverse();
+const SWATCH = { x: 0, y: 0, width: 26, height: 14 };
+
+interface TotalsProps {
+  counts: MasteryCounts;
+  dueToday: number;
+}
+
+/** The counts, which double as the heatmap's key. */
+export function Totals({ counts, dueToday }: TotalsProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Panel>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <UiText variant="title" className="shrink">
+          {counts.met}{' '}
+          <UiText variant="caption" tone="muted" className="font-normal tracking-normal">
+            {t('progress.met', counts)}
+          </UiText>
+        </UiText>
+        <View className="flex-row items-center gap-1.5">
+          <View className="size-3.5 rounded border-2 border-ink" />
+          <UiText variant="label">{t('progress.dueToday', { count: dueToday })}</UiText>
+        </View>
+      </View>
+
+      <View className="h-2.5 flex-row overflow-hidden rounded-full">
+        {BEST_FIRST.map((level) => (
+          <View key={level} style={{ flexGrow: counts[level], backgroundColor: colors[level] }} />
+        ))}
+      </View>
+
+      <View className="flex-row flex-wrap justify-between gap-2">
+        {BEST_FIRST.map((level) => (
+          <View key={level} accessible testID={`total-${level}`}>
+            <View className="flex-row items-center gap-1.5">
+              <Svg width={SWATCH.width} height={SWATCH.height}>
+                <HeatShape {...SWATCH} mastery={level} colors={colors} />
+              </Svg>
+              <UiText variant="strong">{counts[level]}</UiText>
+            </View>
+            <UiText variant="small" tone="muted">
+              {t(`mastery.${level}`)}
+            </UiText>
+          </View>
+        ))}
+      </View>
+    </Panel>
+  );
+}
