@@ -1,0 +1,1 @@
+module.exports = require('../lipijodi-mobile/metro.shared')(__dirname);
