@@ -1,10 +1,11 @@
-import { spawn } from 'node:child_process';
+import { execSync, spawn } from 'node:child_process';
 import path from 'node:path';
 
 import { createScratchDatabase, type ScratchDatabase } from './database';
 
 const BACKEND_FOLDER = path.join(__dirname, '../lipijodi-backend');
 const LOOPBACK = '127.0.0.1';
+const FROM_SOURCE = ['--import', 'tsx', 'src/main.ts'];
 
 export interface ServerProcess {
   url: string;
@@ -19,9 +20,18 @@ export interface ScratchServer extends ServerProcess {
   database: ScratchDatabase;
 }
 
+/** Builds what `npm start` runs, and returns Node's arguments for it. */
+export function buildRelease(): string[] {
+  execSync('npm run build', { cwd: BACKEND_FOLDER });
+  return ['dist/main.js'];
+}
+
 /** Runs the real server on loopback. If it exits instead, this rejects with what it printed. */
-export function spawnServer(settings: Record<string, string | undefined>): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+export function spawnServer(
+  settings: Record<string, string | undefined>,
+  nodeArgs: string[] = FROM_SOURCE,
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, nodeArgs, {
     cwd: BACKEND_FOLDER,
     env: { ...process.env, PORT: '0', BIND_ADDRESS: LOOPBACK, LOG_LEVEL: 'info', ...settings },
   });
@@ -54,10 +64,10 @@ export function spawnServer(settings: Record<string, string | undefined>): Promi
 }
 
 /** The real server on a database of its own, which `stop` drops. Port 0 takes any free port. */
-export async function startScratchServer(port = 0): Promise<ScratchServer> {
+export async function startScratchServer(port = 0, nodeArgs?: string[]): Promise<ScratchServer> {
   const database = await createScratchDatabase();
   try {
-    const server = await spawnServer({ DATABASE_URL: database.url, PORT: String(port) });
+    const server = await spawnServer({ DATABASE_URL: database.url, PORT: String(port) }, nodeArgs);
     return { ...server, database, stop: () => server.stop().finally(database.drop) };
   } catch (error) {
     await database.drop();

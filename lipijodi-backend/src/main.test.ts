@@ -1,6 +1,9 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 
-import { spawnServer } from '../../dev/server';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { buildRelease, spawnServer, startScratchServer } from '../../dev/server';
 import { holdWrites, PATIENTLY, startDatabaseProxy } from '../testing/database-faults';
 import { emptyDatabase, startInstance } from '../testing/instances';
 import { postBatch, sampleBatch, storedEvents } from '../testing/requests';
@@ -9,6 +12,14 @@ const expectOneLine = (settings, line) =>
   expect(spawnServer(settings)).rejects.toThrow(
     new RegExp(`^The server exited with 1: ${line}.*\n$`),
   );
+
+test('the release build migrates an empty database and stores a batch', async () => {
+  const server = await startScratchServer(0, buildRelease());
+  onTestFinished(server.stop);
+  const batch = sampleBatch(3);
+  await postBatch(server, batch);
+  expect(await storedEvents(server.database, batch.installId)).toEqual(batch.events);
+});
 
 test('a missing setting gets one line', async () => {
   await expectOneLine({ DATABASE_URL: undefined }, 'DATABASE_URL is missing');
@@ -52,4 +63,12 @@ test('on SIGTERM it takes no new request, finishes the one under way and exits w
   expect((await underWay).status).toBe(204);
   expect(await exitCode).toBe(0);
   expect(await storedEvents(database, batch.installId)).toEqual(batch.events);
+});
+
+test('a connection that never sends a request does not hold up the shutdown', async () => {
+  const server = await startInstance(await emptyDatabase());
+  const { hostname, port } = new URL(server.url);
+  await once(connect(Number(port), hostname).resume(), 'connect');
+  await postBatch(server, sampleBatch(1));
+  expect(await server.stop()).toBe(0);
 });

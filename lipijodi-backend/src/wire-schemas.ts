@@ -36,13 +36,17 @@ const statsEventSchema = z.object({ name, props, at: instant });
 // One spelling per install, so that its lock, tombstone and rate limit cannot be missed.
 export const installSchema = z.object({ installId: z.guid('must be a UUID').toLowerCase() });
 
-export const eventBatchSchema = installSchema.extend({
-  // Counted first, so that thousands of tiny bad events are not each examined.
-  events: z
-    .array(z.unknown())
-    .max(MAX_BATCH_EVENTS, `must hold at most ${MAX_BATCH_EVENTS} events`)
-    .pipe(z.array(statsEventSchema)),
-});
+// Compiled, because checking a batch is otherwise the larger part of the server's work.
+export const eventBatchSchema = z.compile(
+  installSchema.extend({
+    // Counted first, so that thousands of tiny bad events are not each examined.
+    events: z
+      .array(z.unknown())
+      .max(MAX_BATCH_EVENTS, `must hold at most ${MAX_BATCH_EVENTS} events`)
+      .pipe(z.array(statsEventSchema)),
+  }),
+  { strict: true },
+);
 
 export type StatsEvent = z.infer<typeof statsEventSchema>;
 export type EventBatch = z.infer<typeof eventBatchSchema>;

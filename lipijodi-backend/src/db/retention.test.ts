@@ -3,7 +3,8 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { PATIENTLY } from '../../testing/database-faults';
 import { emptyDatabase, startInstance } from '../../testing/instances';
 import { createLogger } from '../logging';
-import { connectDatabase, migrateDatabase } from './connection';
+import { migrateDatabase } from '../migrate';
+import { connectDatabase } from './connection';
 import { startRetention } from './retention';
 
 const ADD_EVENTS = `insert into events (install_id, name, props, at, received_at)

@@ -2,7 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import type { ErrorRequestHandler } from 'express';
 import { ZodError } from 'zod';
 
-export const RETRY_AFTER_SECONDS = 60;
+export const RETRY_AFTER_SECONDS = 10;
 
 export class HttpError extends Error {
   constructor(

@@ -8,8 +8,8 @@ import { eventBatchSchema, installSchema } from '../wire-schemas';
 import { HttpError, RETRY_AFTER_SECONDS } from './failures';
 import { readJsonBody } from './json-body';
 
-// A full queue is five batches.
-const REQUESTS_PER_WINDOW = 60;
+// A full queue is five batches. The window is short because each install in it takes memory.
+const REQUESTS_PER_WINDOW = 20;
 
 type Install = Pick<EventBatch, 'installId'>;
 type Admitted<Input> = Response<unknown, { input: Input }>;
