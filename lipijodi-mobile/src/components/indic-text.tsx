@@ -2,6 +2,7 @@ import { scriptOf, type ScriptId } from 'lipijodi-content';
 import type { ReactNode } from 'react';
 import { Text, type TextStyle } from 'react-native';
 
+import { TYPE_STYLES } from '@/components/ui/type-scale';
 import { type Tone, TONE_CLASSES } from '@/components/ui/ui-text';
 import { useScriptFont } from '@/lib/fonts';
 import { centreShiftEm, LINE_HEIGHT_EM, textWidthEm } from '@/lib/glyph-metrics';
@@ -23,7 +24,7 @@ interface Fit {
 interface IndicTextProps {
   script: ScriptId;
   tone: Tone;
-  /** Left out inside a sentence, where the text takes the size around it. */
+  /** Left out inside a note, where the text flows with the sentence. */
   fit?: Fit;
   testID?: string;
   children: string;
@@ -40,7 +41,10 @@ export function IndicText({ script, tone, fit, testID, children }: IndicTextProp
       accessibilityLanguage={language}
       allowFontScaling={!fit}
       className={TONE_CLASSES[tone]}
-      style={[font ?? UNTIL_FONT_LOADS, fit && fittedStyle(children, script, fit)]}
+      style={[
+        font ?? UNTIL_FONT_LOADS,
+        fit ? fittedStyle(children, script, fit) : TYPE_STYLES.noteLetter,
+      ]}
     >
       {children}
     </Text>

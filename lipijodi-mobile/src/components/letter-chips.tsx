@@ -19,13 +19,13 @@ interface LetterChipProps {
 /** A target letter with its counterpart and its sound, in little room. */
 export function LetterChip({ pair, face }: LetterChipProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="min-w-24 flex-row items-center gap-2">
       <LetterTile script={pair.targetScript} side="target" size={48} text={face.text} />
       <View className="shrink">
         <IndicText script={pair.knownScript} tone="known" fit={KNOWN_FIT}>
           {face.knownText}
         </IndicText>
-        <UiText variant="caption" tone="muted">
+        <UiText variant="barNote" tone="muted">
           {face.label}
         </UiText>
       </View>
@@ -42,7 +42,7 @@ interface LetterChipsProps {
 
 export function LetterChips({ pair, letters, onOpen, className }: LetterChipsProps): ReactNode {
   return (
-    <View className={clsx('max-w-full flex-row flex-wrap gap-x-6 gap-y-3', className)}>
+    <View className={clsx('max-w-full flex-row flex-wrap gap-x-3 gap-y-3', className)}>
       {letters.map((id) => {
         const { face } = rowOf(pair.knownScript, pair.targetScript, id);
         const chip = <LetterChip key={id} pair={pair} face={face} />;

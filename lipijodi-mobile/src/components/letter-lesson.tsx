@@ -22,27 +22,19 @@ export interface ShownLetter {
 
 interface LetterLessonProps extends ShownLetter {
   testIDs?: Partial<Record<Side, string>>;
-  voiceAdvice?: string;
   /** Goes between the sound and the note. */
   children?: ReactNode;
 }
 
 /** What there is to know about one letter: the pair, its sound, its note and any false friend. */
-export function LetterLesson({
-  pair,
-  row,
-  face,
-  testIDs,
-  voiceAdvice,
-  children,
-}: LetterLessonProps): ReactNode {
+export function LetterLesson({ pair, row, face, testIDs, children }: LetterLessonProps): ReactNode {
   const { panelWidth, isTight } = useLayout();
   const size = Math.min(isTight ? 92 : 132, (panelWidth - SIGN_WIDTH_PX) / 2);
 
   const namedTile = (side: Side, script: ScriptId, text: string): ReactNode => (
     <View className="items-center gap-1">
       <LetterTile script={script} side={side} size={size} text={text} testID={testIDs?.[side]} />
-      <UiText variant={isTight ? 'cell' : 'caption'} tone="muted">
+      <UiText variant="barNote" tone="muted">
         {scriptOf(script).name}
       </UiText>
     </View>
@@ -65,7 +57,7 @@ export function LetterLesson({
         </View>
         {namedTile('known', pair.knownScript, face.knownText)}
       </View>
-      <SpokenLine script={pair.targetScript} text={face.text} advice={voiceAdvice}>
+      <SpokenLine script={pair.targetScript} text={face.text}>
         <UiText variant="title" className="shrink text-center">
           {face.label}
         </UiText>

@@ -2,21 +2,20 @@ import { scriptRuns } from 'lipijodi-content';
 import type { ReactNode } from 'react';
 
 import { IndicText } from '@/components/indic-text';
-import { type TextVariant, type Tone, UiText } from '@/components/ui/ui-text';
+import { type Tone, UiText } from '@/components/ui/ui-text';
 import type { ScriptPair } from '@/learning/card';
 
 interface NoteTextProps {
   pair: ScriptPair;
-  variant?: Extract<TextVariant, 'note' | 'smallNote'>;
   tone?: Tone;
   className?: string;
   children: string;
 }
 
 /** An English sentence with letters in it: blue for the target script, gold for any other. */
-export function NoteText({ pair, variant = 'note', children, ...rest }: NoteTextProps): ReactNode {
+export function NoteText({ pair, children, ...rest }: NoteTextProps): ReactNode {
   return (
-    <UiText variant={variant} {...rest}>
+    <UiText variant="note" {...rest}>
       {scriptRuns(children).map(({ text, scriptId }, index) =>
         scriptId ? (
           <IndicText

@@ -70,7 +70,7 @@ function ScriptCard({ id, side, isChosen, isTaken, onPress }: ScriptCardProps): 
       disabled={isTaken}
       onPress={onPress}
       className={clsx(
-        'grow items-center justify-center rounded-card bg-card',
+        'grow items-center rounded-card bg-card',
         isChosen ? 'border-2 border-primary p-[9px]' : 'border border-line p-2.5',
         isTaken && 'opacity-50',
       )}

@@ -34,26 +34,23 @@ export function SpeakerButton({
 }
 
 interface SpokenLineProps extends SpeakerButtonProps {
-  /** Follows the hint when there is no voice. */
-  advice?: string;
   children?: ReactNode;
 }
 
 /** A caption with the speaker beside it, and the reason below when it cannot speak. */
-export function SpokenLine({ advice, children, ...speaker }: SpokenLineProps): ReactNode {
+export function SpokenLine({ children, ...speaker }: SpokenLineProps): ReactNode {
   const hasVoice = useSpeech(speaker.script) !== null;
-  const hints = hasVoice ? [] : [t('speech.noVoice'), advice].filter((hint) => hint !== undefined);
   return (
     <View className="max-w-full items-center gap-1">
       <View className="max-w-full flex-row items-center gap-3">
         {children}
         <SpeakerButton {...speaker} />
       </View>
-      {hints.map((hint) => (
-        <UiText key={hint} variant="small" tone="muted" className="text-center">
-          {hint}
+      {!hasVoice && (
+        <UiText variant="cell" tone="muted" className="text-center">
+          {t('speech.noVoice')}
         </UiText>
-      ))}
+      )}
     </View>
   );
 }

@@ -16,7 +16,7 @@ export interface Layout {
   contentWidth: number;
   /** The room inside a full-width panel. */
   panelWidth: number;
-  /** Tiles and glyphs give way, because the screen is short or the text is large. */
+  /** Tiles and glyphs give way, because the screen is short. */
   isTight: boolean;
   /** Ornaments beside text give way, because the screen is narrow or the text is large. */
   isNarrow: boolean;
@@ -31,7 +31,7 @@ export function useLayout(): Layout {
   return {
     contentWidth,
     panelWidth: contentWidth - 2 * PANEL_INSET_PX,
-    isTight: hasLargeText || height < SHORT_SCREEN_PX,
+    isTight: height < SHORT_SCREEN_PX,
     isNarrow: hasLargeText || width < NARROW_SCREEN_PX,
     hasLargeText,
   };

@@ -33,7 +33,8 @@ export function useReview(course: Course, isEarly: boolean): Review {
     const { cards } = deck.getState().value;
     const { newPerDay } = profile.getState().value.settings;
     const { due, fresh, early } = planAgenda(course.targetScript, cards, newPerDay, now());
-    return startSitting(course.targetScript, cards, [...due, ...(isEarly ? early : fresh)], random);
+    const letters = isEarly && early.length > 0 ? early : [...due, ...fresh];
+    return startSitting(course.targetScript, cards, letters, random);
   });
 
   const isOver = sitting.steps.length === 0;

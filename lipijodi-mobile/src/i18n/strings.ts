@@ -55,6 +55,7 @@ export const STRINGS = {
   'home.wordsUnlocked.other': '{count} words unlocked',
   'home.chartHint': 'Letters side by side',
   'home.progressHint': '{mastered} of {total} mastered',
+  'home.upNext': 'Up next',
   'home.wordTitle': 'You can read this now',
   'home.wordShow': 'Show',
   'home.wordHide': 'Hide',
@@ -134,10 +135,11 @@ export const STRINGS = {
   'speech.listenTo': 'Listen to {text}',
   'speech.noVoice': 'No voice for this language on your device',
   'speech.installIos':
-    'To add one, look under Voices in Settings › Accessibility › Spoken Content (or Read & Speak).',
+    'To add a voice, look under Voices in Settings › Accessibility › Spoken Content (or Read & Speak).',
   'speech.installAndroid':
-    'To add one, search Settings for “text-to-speech”, then choose Install voice data.',
-  'speech.installElsewhere': 'To add one, install the language in your device’s speech settings.',
+    'To add a voice, search Settings for “text-to-speech”, then choose Install voice data.',
+  'speech.installElsewhere':
+    'To add a voice, install the language in your device’s speech settings.',
   'speech.failed': 'Couldn’t play the sound.',
 
   'quiz.title': 'Quiz',

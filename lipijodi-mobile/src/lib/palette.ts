@@ -2,6 +2,7 @@
 const light = {
   background: '#F4F8FF',
   card: '#FFFFFF',
+  segment: '#FFFFFF',
   line: '#DCE6FB',
   ink: '#102033',
   muted: '#52627A',
@@ -32,6 +33,7 @@ const dark: Colors = {
   ...light,
   background: '#0A1628',
   card: '#132340',
+  segment: '#0A1628',
   line: '#22385F',
   ink: '#E8EEFF',
   muted: '#9FB0C9',

@@ -24,11 +24,11 @@ export function Header({ title, note, leading }: HeaderProps): ReactNode {
         <IconButton icon={ChevronLeft} label={t('app.back')} repeatable onPress={goBack} />
       )}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <UiText role="heading" variant="heading" className="shrink">
+        <UiText role="heading" variant="barTitle" className="shrink">
           {title}
         </UiText>
         {note !== undefined && (
-          <UiText variant="caption" tone="muted" className="shrink">
+          <UiText variant="barNote" tone="muted" className="shrink">
             {note}
           </UiText>
         )}
@@ -50,7 +50,7 @@ export function RunHeader({ label, done, total, children }: RunHeaderProps): Rea
     <View className="flex-row items-center gap-3">
       <IconButton icon={X} label={t('app.close')} onPress={goBack} />
       <ProgressBar label={label} value={done} max={total} />
-      <UiText variant="caption" tone="muted" style={{ fontVariant: ['tabular-nums'] }}>
+      <UiText variant="barNote" tone="muted" style={{ fontVariant: ['tabular-nums'] }}>
         {t('app.count', { done, total })}
       </UiText>
       {children}

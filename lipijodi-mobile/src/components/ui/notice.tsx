@@ -16,7 +16,7 @@ interface NoticeProps {
 
 /** The centre of a finished, empty or failed screen. */
 export function Notice({ icon, title, body, isProblem = false }: NoticeProps): ReactNode {
-  const { isTight, hasLargeText } = useLayout();
+  const { isTight } = useLayout();
   return (
     <View className="grow items-center justify-center gap-2 py-3">
       <View
@@ -28,7 +28,7 @@ export function Notice({ icon, title, body, isProblem = false }: NoticeProps): R
       >
         <Icon icon={icon} tone={isProblem ? 'danger' : 'onAccent'} size={isTight ? 32 : 44} />
       </View>
-      <UiText role="heading" variant={hasLargeText ? 'heading' : 'title'} className="text-center">
+      <UiText role="heading" variant="title" className="text-center">
         {title}
       </UiText>
       <UiText tone="muted" className="text-center">

@@ -24,7 +24,7 @@ export function RowLabel({ icon, label, hint, isDangerous = false }: RowLabelPro
     <View className="shrink grow flex-row items-center gap-3">
       {!isNarrow && <Icon icon={icon} tone={isDangerous ? 'danger' : 'target'} size={22} />}
       <View className="shrink">
-        <UiText tone={isDangerous ? 'danger' : 'ink'} className="font-medium">
+        <UiText tone={isDangerous ? 'danger' : 'ink'} variant="strong">
           {label}
         </UiText>
         {hint !== undefined && (

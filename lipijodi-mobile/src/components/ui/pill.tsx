@@ -31,9 +31,9 @@ interface PillProps {
 export function Pill({ label, fill = 'target', icon }: PillProps): ReactNode {
   const { box, tone } = VARIANTS[fill];
   return (
-    <View className={clsx('max-w-full flex-row items-center gap-1.5 rounded-2xl px-3 py-1', box)}>
+    <View className={clsx('max-w-full flex-row items-center gap-1.5 rounded-2xl px-3 py-1.5', box)}>
       {icon && <Icon icon={icon} tone={tone} size={16} />}
-      <UiText variant="label" tone={tone} className="shrink text-center">
+      <UiText variant="barLabel" tone={tone} className="shrink text-center">
         {label}
       </UiText>
     </View>

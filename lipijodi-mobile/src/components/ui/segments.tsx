@@ -19,11 +19,7 @@ export function Segments<Value>({
   onChange,
 }: SegmentsProps<Value>): ReactNode {
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className="flex-row flex-wrap rounded-3xl bg-target-fill"
-    >
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-3xl bg-target-fill">
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -34,11 +30,11 @@ export function Segments<Value>({
             aria-label={option.spokenLabel}
             onPress={() => isChosen || onChange(option.value)}
             className={clsx(
-              'min-h-11 min-w-11 grow items-center justify-center rounded-3xl border-4 border-target-fill px-1',
-              isChosen && 'bg-card',
+              'min-h-11 flex-1 items-center justify-center rounded-3xl border-4 border-target-fill',
+              isChosen && 'bg-segment',
             )}
           >
-            <UiText variant="label" tone={isChosen ? 'target' : 'muted'} className="text-center">
+            <UiText variant="barLabel" tone={isChosen ? 'target' : 'muted'} className="text-center">
               {option.label}
             </UiText>
           </Tappable>

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { type TextVariant, TYPE_SCALE, TYPE_STYLES } from '@/components/ui/type-scale';
 import type { ColorToken } from '@/lib/palette';
 
 export const TONE_CLASSES = {
@@ -21,28 +22,6 @@ export const TONE_CLASSES = {
 /** The palette's colours that text and icons may take. */
 export type Tone = keyof typeof TONE_CLASSES;
 
-const VARIANT_CLASSES = {
-  figure: 'text-[52px] font-bold leading-[60px] tracking-tight',
-  title: 'text-[1.75rem] font-bold leading-9 tracking-tight',
-  heading: 'text-xl font-bold',
-  button: 'text-[1.0625rem] font-semibold leading-6',
-  strong: 'text-base font-semibold',
-  body: 'text-base',
-  label: 'text-sm font-semibold',
-  caption: 'text-sm',
-  small: 'text-xs',
-  cell: 'text-[12px] leading-[16px]',
-  // Tall lines, for the marks above and below Indic letters.
-  note: 'text-base leading-7',
-  smallNote: 'text-sm leading-6',
-};
-
-/** These sit in boxes of a fixed size, or are huge already, so they grow only a little. */
-const MAX_SCALES: Partial<Record<TextVariant, number>> = { figure: 1.2, cell: 1.2 };
-const MAX_SCALE = 2;
-
-export type TextVariant = keyof typeof VARIANT_CLASSES;
-
 interface UiTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
@@ -52,12 +31,14 @@ export function UiText({
   variant = 'body',
   tone = 'ink',
   className,
+  style,
   ...rest
 }: UiTextProps): ReactNode {
   return (
     <Text
-      maxFontSizeMultiplier={MAX_SCALES[variant] ?? MAX_SCALE}
-      className={clsx(VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
+      maxFontSizeMultiplier={TYPE_SCALE[variant].maxScale}
+      className={clsx(TONE_CLASSES[tone], className)}
+      style={[TYPE_STYLES[variant], style]}
       {...rest}
     />
   );

@@ -77,7 +77,7 @@ function ChartCell({ pair, row: { phonemeId, face, exact }, width }: ChartCellPr
           {face.label}
         </UiText>
         {!exact && (
-          <UiText variant="cell" tone="muted" className="absolute right-1 top-0 font-bold">
+          <UiText variant="barLabel" tone="known" className="absolute right-1 top-0">
             ≈
           </UiText>
         )}

@@ -1,15 +1,14 @@
-import { CATEGORIES, type Category, scriptDifferences } from 'lipijodi-content';
+import { CATEGORIES, type Category } from 'lipijodi-content';
 import type { ReactNode } from 'react';
 
-import { NoteText } from '@/components/note-text';
 import { Header } from '@/components/ui/header';
-import { Panel } from '@/components/ui/panel';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useCourse } from '@/hooks/use-course';
 import { useFirstFrameDrawn } from '@/hooks/use-first-frame-drawn';
-import { scriptNames, t } from '@/i18n/translate';
+import { t } from '@/i18n/translate';
 import { ChartGroup } from '@/screens/chart/chart-group';
 import { GroupChips } from '@/screens/chart/group-chips';
+import { ScriptDifferences } from '@/screens/chart/script-differences';
 import { useGroupScroll } from '@/screens/chart/use-group-scroll';
 
 const FIRST_GROUP: readonly Category[] = CATEGORIES.slice(0, 1);
@@ -28,13 +27,7 @@ export default function ChartScreen(): ReactNode {
   return (
     <Screen title={t('chart.title')} header={header}>
       <ScrollBody ref={scrollRef} onScroll={onScroll} scrollEventThrottle={64}>
-        <Panel title={t('chart.differences', scriptNames(course))}>
-          {scriptDifferences(course.knownScript, course.targetScript).map((line) => (
-            <NoteText key={line} pair={course} variant="smallNote" className="-mt-1.5">
-              {line}
-            </NoteText>
-          ))}
-        </Panel>
+        <ScriptDifferences pair={course} />
         {groups.map((category) => (
           <ChartGroup key={category} pair={course} category={category} onLayout={onGroupLayout} />
         ))}

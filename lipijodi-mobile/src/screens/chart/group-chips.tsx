@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
 import { CATEGORIES, type Category } from 'lipijodi-content';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 
 import { Tappable } from '@/components/ui/tappable';
 import { UiText } from '@/components/ui/ui-text';
+import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n/translate';
 
 interface GroupChipsProps {
@@ -13,14 +14,9 @@ interface GroupChipsProps {
 }
 
 export function GroupChips({ current, onChoose }: GroupChipsProps): ReactNode {
+  const { isNarrow } = useLayout();
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      className="-mx-5 -my-1"
-      contentContainerClassName="grow gap-1.5 px-5 py-1"
-    >
+    <View role="tablist" className="flex-row flex-wrap gap-1">
       {CATEGORIES.map((category) => {
         const isCurrent = category === current;
         return (
@@ -30,16 +26,19 @@ export function GroupChips({ current, onChoose }: GroupChipsProps): ReactNode {
             aria-selected={isCurrent}
             onPress={() => onChoose(category)}
             className={clsx(
-              'min-h-11 grow items-center justify-center rounded-full px-2',
+              'min-h-11 grow items-center justify-center rounded-full px-1.5',
               isCurrent ? 'bg-primary' : 'bg-target-fill',
             )}
           >
-            <UiText variant="label" tone={isCurrent ? 'onPrimary' : 'target'}>
+            <UiText
+              variant={isNarrow ? 'cell' : 'barLabel'}
+              tone={isCurrent ? 'onPrimary' : 'target'}
+            >
               {t(`chart.${category}`)}
             </UiText>
           </Tappable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }

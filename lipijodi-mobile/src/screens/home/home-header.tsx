@@ -32,7 +32,7 @@ export function HomeHeader({ pair }: HomeHeaderProps): ReactNode {
       >
         {!isNarrow && <PairTiles pair={pair} size={32} />}
         <UiText
-          variant={name.length > LONG_NAME_LENGTH ? 'label' : 'strong'}
+          variant={isNarrow || name.length > LONG_NAME_LENGTH ? 'barLabel' : 'strong'}
           className="flex-1 pl-2"
         >
           {name}

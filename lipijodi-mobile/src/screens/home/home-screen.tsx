@@ -4,7 +4,9 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Table from 'lucide-react-native/icons/table-2';
 import type { ReactNode } from 'react';
 
+import { LetterPreview } from '@/components/letter-preview';
 import { Grid } from '@/components/ui/grid';
+import { Panel } from '@/components/ui/panel';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useAgenda } from '@/hooks/use-agenda';
 import { useCards, useCourse } from '@/hooks/use-course';
@@ -35,7 +37,7 @@ export default function HomeScreen(): ReactNode {
   return (
     <Screen title={t('home.title')} header={<HomeHeader pair={course} />}>
       <ScrollBody>
-        <TodayCard pair={course} agenda={agenda} now={now} />
+        <TodayCard script={course.targetScript} agenda={agenda} now={now} />
         <Grid columns={hasLargeText ? 1 : 2}>
           <ModeTile
             href="/quiz"
@@ -63,6 +65,11 @@ export default function HomeScreen(): ReactNode {
           />
         </Grid>
         {word && <WordCard key={word.id} pair={course} word={word} />}
+        {!word && agenda.fresh.length > 0 && (
+          <Panel title={t('home.upNext')}>
+            <LetterPreview pair={course} letters={agenda.fresh} />
+          </Panel>
+        )}
       </ScrollBody>
     </Screen>
   );

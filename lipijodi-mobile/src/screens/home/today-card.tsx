@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { rowOf } from 'lipijodi-content';
+import { lettersOf, type ScriptId } from 'lipijodi-content';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -13,26 +13,27 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { UiText } from '@/components/ui/ui-text';
+import { useLayout } from '@/hooks/use-layout';
 import { describeNextCard } from '@/i18n/time-wording';
 import { plural, t } from '@/i18n/translate';
 import { type Agenda, estimateMinutes } from '@/learning/agenda';
-import type { ScriptPair } from '@/learning/card';
 
 interface TodayCardProps {
-  pair: ScriptPair;
+  script: ScriptId;
   agenda: Agenda;
   now: number;
 }
 
-export function TodayCard({ pair, agenda, now }: TodayCardProps): ReactNode {
+export function TodayCard({ script, agenda, now }: TodayCardProps): ReactNode {
   const { due, fresh, early, isPaused, nextDueAt } = agenda;
+  const { isNarrow } = useLayout();
   const hasWork = due.length + fresh.length > 0;
   const nextCard = due.length === 0 && nextDueAt !== null ? describeNextCard(nextDueAt, now) : null;
   const isDone = !hasWork && nextCard !== null;
 
   return (
     <View className="grow justify-between gap-4 overflow-hidden rounded-3xl bg-primary p-5">
-      <Watermark pair={pair} />
+      {!isNarrow && <Watermark script={script} />}
       <View className="gap-2">
         {isDone ? (
           <CaughtUp nextCard={nextCard} />
@@ -77,15 +78,12 @@ export function TodayCard({ pair, agenda, now }: TodayCardProps): ReactNode {
   );
 }
 
-function Watermark({ pair: { knownScript, targetScript } }: { pair: ScriptPair }): ReactNode {
+function Watermark({ script }: { script: ScriptId }): ReactNode {
+  const ka = lettersOf(script).find(({ phonemeId }) => phonemeId === 'ka');
   return (
     <View aria-hidden className="absolute right-5 top-6 opacity-[0.14]">
-      <IndicText
-        script={targetScript}
-        tone="onPrimary"
-        fit={{ size: 140, maxWidth: 120, height: 130 }}
-      >
-        {rowOf(knownScript, targetScript, 'ka').glyph}
+      <IndicText script={script} tone="onPrimary" fit={{ size: 140, maxWidth: 120, height: 130 }}>
+        {ka?.glyph ?? ''}
       </IndicText>
     </View>
   );

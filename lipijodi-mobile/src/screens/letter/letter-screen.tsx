@@ -10,8 +10,10 @@ import { Header } from '@/components/ui/header';
 import { Panel } from '@/components/ui/panel';
 import { Pill } from '@/components/ui/pill';
 import { Screen, ScrollBody } from '@/components/ui/screen';
+import { UiText } from '@/components/ui/ui-text';
 import { useCourse } from '@/hooks/use-course';
 import { useFirstFrameDrawn } from '@/hooks/use-first-frame-drawn';
+import { useSpeech } from '@/hooks/use-speech';
 import { scriptNames, t } from '@/i18n/translate';
 import { goBack } from '@/lib/navigation';
 import { CardStatus } from '@/screens/letter/card-status';
@@ -26,6 +28,7 @@ const VOICE_ADVICE = Platform.select({
 export default function LetterScreen(): ReactNode {
   const course = useCourse();
   const { id } = useLocalSearchParams();
+  const hasVoice = useSpeech(course.targetScript) !== null;
   const isDrawn = useFirstFrameDrawn();
   const row = comparison(course.knownScript, course.targetScript).find(
     ({ phonemeId }) => phonemeId === id,
@@ -59,11 +62,19 @@ export default function LetterScreen(): ReactNode {
             pair={course}
             row={row}
             face={row.face}
-            voiceAdvice={VOICE_ADVICE}
             testIDs={{ target: 'letter-glyph', known: 'letter-match' }}
           >
             {!row.exact && <Pill fill="known" label={t('letter.closest')} />}
           </LetterLesson>
+          {!hasVoice && (
+            <UiText
+              variant="small"
+              tone="muted"
+              className="w-full border-t border-line pt-3 text-center"
+            >
+              {VOICE_ADVICE}
+            </UiText>
+          )}
         </Panel>
         <CardStatus course={course} phonemeId={row.phonemeId} />
         {isDrawn && <LetterInUse course={course} row={row} />}

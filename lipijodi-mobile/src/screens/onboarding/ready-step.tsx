@@ -1,8 +1,8 @@
-import { comparison, rowOf } from 'lipijodi-content';
+import { comparison } from 'lipijodi-content';
 import { type ReactNode, useState } from 'react';
 
+import { LetterPreview } from '@/components/letter-preview';
 import { PairTiles } from '@/components/letter-tile';
-import { SpellingTile, TileRows, tileWidth } from '@/components/spelling-tiles';
 import { StatsSwitch } from '@/components/stats-switch';
 import { Button } from '@/components/ui/button';
 import { Lead } from '@/components/ui/lead';
@@ -17,59 +17,45 @@ import type { ScriptPair } from '@/learning/card';
 import { teachingIds } from '@/learning/letters';
 import { StepHeader } from '@/screens/onboarding/step-header';
 
-const PREVIEW_LETTERS = 5;
-
 interface ReadyStepProps {
   pair: ScriptPair;
 }
 
 export function ReadyStep({ pair }: ReadyStepProps): ReactNode {
-  const { knownScript, targetScript } = pair;
-  const { panelWidth, isTight } = useLayout();
+  const { isTight } = useLayout();
   const startCourse = useStartCourse();
-  const [statsEnabled, setStatsEnabled] = useState(
-    useProfile((profile) => profile.settings.statsEnabled),
-  );
-  const rows = comparison(knownScript, targetScript);
+  const storedChoice = useProfile(({ settings }) => settings.statsEnabled);
+  const [statsEnabled, setStatsEnabled] = useState(storedChoice);
+  const rows = comparison(pair.knownScript, pair.targetScript);
   const sizes = { letters: rows.length, exact: rows.filter(({ exact }) => exact).length };
-  const start = (
-    <Button label={t('onboarding.start')} onPress={() => startCourse(pair, { statsEnabled })} />
+
+  // The switch stays beside Start, so that nobody starts without having seen it.
+  const footer = (
+    <>
+      <Panel>
+        <StatsSwitch isOn={statsEnabled} onChange={setStatsEnabled} />
+      </Panel>
+      <Button label={t('onboarding.start')} onPress={() => startCourse(pair, { statsEnabled })} />
+    </>
   );
 
   return (
-    <Screen title={t('onboarding.title')} header={<StepHeader step={3} />} footer={start}>
+    <Screen title={t('onboarding.title')} header={<StepHeader step={3} />} footer={footer}>
       <ScrollBody>
         <Lead title={t('onboarding.readyTitle')} body={t('onboarding.readyLead')} />
-        {/* On a small screen this shrinks, so that the switch is seen before Start is pressed. */}
         <Panel className="grow items-center justify-center">
-          <PairTiles pair={pair} size={isTight ? 44 : 96} />
-          <UiText variant={isTight ? 'strong' : 'heading'} className="text-center">
+          <PairTiles pair={pair} size={isTight ? 56 : 96} />
+          <UiText variant="heading" className="text-center">
             {pairName(pair)}
           </UiText>
+          <UiText tone="muted" className="text-center">
+            {t('onboarding.readySize', sizes)}
+          </UiText>
           {!isTight && (
-            <>
-              <UiText tone="muted" className="mb-2 text-center">
-                {t('onboarding.readySize', sizes)}
-              </UiText>
-              <StageSection title={t('onboarding.firstLetters')}>
-                <TileRows>
-                  {teachingIds(targetScript)
-                    .slice(0, PREVIEW_LETTERS)
-                    .map((id) => (
-                      <SpellingTile
-                        key={id}
-                        pair={pair}
-                        spelling={rowOf(knownScript, targetScript, id).face}
-                        width={tileWidth(panelWidth, PREVIEW_LETTERS)}
-                      />
-                    ))}
-                </TileRows>
-              </StageSection>
-            </>
+            <StageSection title={t('onboarding.firstLetters')}>
+              <LetterPreview pair={pair} letters={teachingIds(pair.targetScript)} />
+            </StageSection>
           )}
-        </Panel>
-        <Panel>
-          <StatsSwitch isOn={statsEnabled} onChange={setStatsEnabled} />
         </Panel>
       </ScrollBody>
     </Screen>

@@ -5,6 +5,7 @@ import Svg from 'react-native-svg';
 import { Panel } from '@/components/ui/panel';
 import { UiText } from '@/components/ui/ui-text';
 import { useColors } from '@/hooks/use-colors';
+import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n/translate';
 import { MASTERY_LEVELS, type MasteryCounts } from '@/learning/mastery';
 import { HeatShape } from '@/screens/progress/heat-shape';
@@ -20,15 +21,16 @@ interface TotalsProps {
 /** The counts, which double as the heatmap's key. */
 export function Totals({ counts, dueToday }: TotalsProps): ReactNode {
   const colors = useColors();
+  const { hasLargeText } = useLayout();
   return (
     <Panel>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <UiText variant="title" className="shrink">
-          {counts.met}{' '}
-          <UiText variant="caption" tone="muted" className="font-normal tracking-normal">
+        <View accessible className="shrink flex-row flex-wrap items-baseline gap-x-1.5">
+          <UiText variant="title">{counts.met}</UiText>
+          <UiText variant="caption" tone="muted" className="shrink">
             {t('progress.met', counts)}
           </UiText>
-        </UiText>
+        </View>
         <View className="flex-row items-center gap-1.5">
           <View className="size-3.5 rounded border-2 border-ink" />
           <UiText variant="label">{t('progress.dueToday', { count: dueToday })}</UiText>
@@ -43,7 +45,12 @@ export function Totals({ counts, dueToday }: TotalsProps): ReactNode {
 
       <View className="flex-row flex-wrap justify-between gap-2">
         {BEST_FIRST.map((level) => (
-          <View key={level} accessible testID={`total-${level}`}>
+          <View
+            key={level}
+            accessible
+            testID={`total-${level}`}
+            className={hasLargeText ? 'min-w-[45%]' : 'min-w-0'}
+          >
             <View className="flex-row items-center gap-1.5">
               <Svg width={SWATCH.width} height={SWATCH.height}>
                 <HeatShape {...SWATCH} mastery={level} colors={colors} />

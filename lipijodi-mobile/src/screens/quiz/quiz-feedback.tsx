@@ -30,7 +30,7 @@ export function QuizFeedback({
           {t(right ? 'quiz.right' : 'quiz.wrong')}
         </UiText>
       ) : (
-        <UiText variant="caption" tone="muted" className="shrink text-center">
+        <UiText variant="barNote" tone="muted" className="shrink text-center">
           {isPreview ? t('quiz.preview') : t('quiz.hint', { script })}
         </UiText>
       )}

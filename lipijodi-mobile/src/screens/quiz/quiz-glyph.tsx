@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { IndicText } from '@/components/indic-text';
 import type { Side } from '@/components/letter-tile';
-import { type TextVariant, UiText } from '@/components/ui/ui-text';
+import type { TextVariant } from '@/components/ui/type-scale';
+import { UiText } from '@/components/ui/ui-text';
 import type { ScriptPair } from '@/learning/card';
 
 interface QuizGlyphProps {

@@ -59,7 +59,7 @@ export function QuizOption({
         face={face}
         size={(isTight ? 34 : 46) + (isKnown ? 0 : 8)}
         maxWidth={contentWidth / 2 - 40}
-        labelVariant="caption"
+        labelVariant="barNote"
       />
       {mark && (
         <View className="absolute right-2 top-2">

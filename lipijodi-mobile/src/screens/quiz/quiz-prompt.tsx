@@ -31,7 +31,7 @@ export function QuizPrompt({
 
   const captioned = (caption: string, tone: Tone, face: LetterFace): ReactNode => (
     <View className="gap-1">
-      <UiText variant="label" tone={tone}>
+      <UiText variant="barLabel" tone={tone}>
         {caption}
       </UiText>
       <LetterChip pair={pair} face={face} />

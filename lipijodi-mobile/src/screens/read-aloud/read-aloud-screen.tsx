@@ -32,7 +32,7 @@ export default function ReadAloudScreen(): ReactNode {
 
   const { item, level, checked, wordsLocked } = drill;
   const score = scoreDrill(drill);
-  const fit = { size: isTight ? 56 : 96, maxWidth: panelWidth };
+  const fit = { size: isTight && checked ? 36 : 96, maxWidth: panelWidth };
   const reading = transliterate(item.text, course.targetScript, course.knownScript);
 
   return (

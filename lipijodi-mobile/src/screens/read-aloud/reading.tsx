@@ -47,7 +47,7 @@ export function Reading({ pair, item: { text, meaning } }: ReadingProps): ReactN
   return (
     <>
       <View className="w-full items-center border-t border-line pt-2">
-        {writtenIn(knownScript, isTight ? 34 : 52, 'read-answer')}
+        {writtenIn(knownScript, isTight ? 28 : 52, 'read-answer')}
         {alsoRead.map((script) => writtenIn(script, 20, 'read-also'))}
         {meaning !== undefined && <SoundsLike pair={pair} word={text} />}
       </View>

@@ -48,12 +48,14 @@ export function PracticeSettings({ script }: PracticeSettingsProps): ReactNode {
         range={RANGES.newPerDay}
         onStep={(direction) => saveOrWarn(profile.stepSetting('newPerDay', direction))}
       />
-      <Segments
-        label={t('settings.presets')}
-        options={DAILY_PRESETS}
-        value={newPerDay}
-        onChange={(value) => saveOrWarn(profile.changeSettings({ newPerDay: value }))}
-      />
+      <View className="-mx-2.5">
+        <Segments
+          label={t('settings.presets')}
+          options={DAILY_PRESETS}
+          value={newPerDay}
+          onChange={(value) => saveOrWarn(profile.changeSettings({ newPerDay: value }))}
+        />
+      </View>
       <RowDivider />
       <StepperRow
         icon={Gauge}
