@@ -1,4 +1,4 @@
-import { firstOfDouble, followsVowel, isConsonant, oneOf } from './letter-kinds';
+import { carriesVowel, firstOfDouble, followsVowel, isConsonant, oneOf } from './letter-kinds';
 import { become, DROP, type Edit, type Rows } from './rewrite';
 
 const isDoubledByTippi = oneOf('na', 'ma');
@@ -16,11 +16,12 @@ export function spellOutAddak(rows: Rows, at: number): Edit | null {
   return next && isConsonant(next) ? become(firstOfDouble(next), 'virama') : DROP;
 }
 
-/** T3: ਗੰਨਾ → गन्ना. Before other letters, tippi is the anusvara. */
+/** T3: ਗੰਨਾ → गन्ना, but ਚਿੰਨ੍ਹ → चिन्ह. Before other letters, tippi is the anusvara. */
 export function spellOutTippi(rows: Rows, at: number): Edit | null {
   if (rows[at] !== 'tippi') return null;
   const next = rows[at + 1];
-  return next && isDoubledByTippi(next) ? become(next, 'virama') : become('anusvara');
+  if (!next || !isDoubledByTippi(next)) return become('anusvara');
+  return carriesVowel(rows, at + 1) ? become(next, 'virama') : DROP;
 }
 
 /** T6: मूंह → ਮੂੰਹ, but माँ → ਮਾਂ. */

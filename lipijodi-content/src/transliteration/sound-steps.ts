@@ -1,6 +1,7 @@
 import type { PhonemeId, ScriptId } from '../types';
 import {
   carriesVowel,
+  classNasalOf,
   deadBefore,
   endsDeadConsonant,
   followsVowel,
@@ -10,13 +11,15 @@ import {
 } from './letter-kinds';
 import { become, hasRun, swapRuns, type Edit, type Rows, type Step } from './rewrite';
 
-/** S1 to S5, in order: the steps that respell a word as it is said. */
+/** S1 to S6, in order: the steps that respell a word as it is said. */
 export function soundSteps(from: ScriptId, to: ScriptId): Step[] {
   const steps: Step[] = [];
   if (from === 'taml') steps.push(voiceTamilStop, sayTamilCluster);
   if (from === 'mlym') steps.push(sayMalayalamNt, sayMalayalamTt, sayFaintU);
   if (from === 'beng') steps.push(sayBengaliJ, sayBengaliV);
+  if (from === 'beng' && to === 'taml') steps.push(sayBengaliNg);
   if (isNorthern(from) && !isNorthern(to)) steps.push(silenceFinalA(from));
+  if (from !== 'guru' && to === 'guru') steps.push(sayJoinedNasalAsMark);
   return steps;
 }
 
@@ -106,6 +109,9 @@ function sayBengaliV(rows: Rows, at: number): Edit | null {
   return dead && !keepsBengaliB(dead) ? become('va') : null;
 }
 
+/** S4: বাংলা is said bāṅlā. Tamil has no anusvara, and the ம் that stands in is a plain m. */
+const sayBengaliNg = swapRuns([['anusvara'], ['nga', 'virama']]);
+
 /** S5: कमल is said kamal, which the south writes with a virama. */
 function silenceFinalA(from: ScriptId): Step {
   return (rows, at) => {
@@ -133,4 +139,11 @@ const isClosingMark = oneOf('anusvara', 'visarga');
 /** দেহ, শব্দ and অংশ keep it. */
 function bengaliSaysFinalA(rows: Rows, at: number): boolean {
   return rows[at] === 'ha' || endsDeadConsonant(rows[at - 1]) || isClosingMark(rows[at - 1]);
+}
+
+/** S6: গঙ্গা is said ਗੰਗਾ. With no virama to show the join, ਗਙਗਾ reads as three syllables. */
+function sayJoinedNasalAsMark(rows: Rows, at: number): Edit | null {
+  if (rows[at + 1] !== 'virama' || rows[at + 2] === rows[at]) return null;
+  const suitsNext = rows[at] === classNasalOf(rows[at + 2]);
+  return suitsNext && followsVowel(rows, at) ? { count: 2, rows: ['anusvara'] } : null;
 }

@@ -15,6 +15,7 @@ import { become, type Edit, type Rows, type Step } from './rewrite';
 export function spellingSteps(from: ScriptId, to: ScriptId): Step[] {
   if (from === to) return [];
   const steps = [followChart(to)];
+  if (to === 'taml') steps.push(keepVisargaFromMakingF);
   if (from === 'guru') steps.push(spellOutAddak, spellOutTippi);
   const wantsClassNasal = WANTS_CLASS_NASAL[to];
   if (wantsClassNasal) steps.push(spellOutAnusvara(wantsClassNasal));
@@ -37,6 +38,11 @@ function followChart(to: ScriptId): Step {
     edits.set(id, id === 'candrabindu' ? become('anusvara') : become(...spellingIn(to, id)));
   }
   return (rows, at) => edits.get(rows[at]!) ?? null;
+}
+
+/** T2: अंतःपुर → அந்தஹ்புர, because Tamil reads ஃப as f. */
+function keepVisargaFromMakingF(rows: Rows, at: number): Edit | null {
+  return rows[at] === 'aytam' && rows[at + 1] === 'pa' ? become('ha', 'virama') : null;
 }
 
 type NasalHabit = (consonant: PhonemeId, classNasal: PhonemeId) => boolean;
