@@ -1,11 +1,14 @@
 import type * as api from '../src';
-import type { ScriptId } from '../src';
 
 /** The checks see the content as the app does, and take it as an argument so tests can spoil it. */
 export type Content = typeof api;
 
-export type ScriptCheck = (content: Content, script: ScriptId) => Iterable<string>;
-export type PairCheck = (content: Content, known: ScriptId, target: ScriptId) => Iterable<string>;
+export type ScriptCheck = (content: Content, script: api.ScriptId) => Iterable<string>;
+export type PairCheck = (
+  content: Content,
+  known: api.ScriptId,
+  target: api.ScriptId,
+) => Iterable<string>;
 
 export function named({ glyph, phonemeId }: { glyph: string; phonemeId: string }): string {
   return `${glyph} (${phonemeId})`;

@@ -6,10 +6,11 @@ import { findGaps } from './find-gaps';
 /** The real content, except for what one call returns. */
 function spoiled(call, spoil) {
   const [name, ...ids] = call.split(' ');
+  const real = { ...content };
   return {
-    ...content,
+    ...real,
     [name]: (...args) => {
-      const result = content[name](...args);
+      const result = real[name](...args);
       return args.join() === ids.join() ? spoil(result) : result;
     },
   };
