@@ -31,7 +31,7 @@ export function applyReceipt({ cards, log }: Deck, receipt: Receipt): Deck {
   };
 }
 
-/** Null if a card has been graded again or reset since: undoing would then lose that change. */
+/** Null if a card has been answered again or reset since: undoing would then lose that change. */
 export function revertReceipt(deck: Deck, receipt: Receipt): Deck | null {
   let { cards } = deck;
   const log = [...deck.log];
@@ -41,7 +41,8 @@ export function revertReceipt(deck: Deck, receipt: Receipt): Deck | null {
     if (index < 0) return null;
     log.splice(index, 1);
     if (after === before) continue;
-    if (cardOf(cards, phonemeId).reps !== after.reps) return null;
+    const isAnsweredSince = log.slice(index).some(([id]) => id === phonemeId);
+    if (isAnsweredSince || cardOf(cards, phonemeId).reps !== after.reps) return null;
     cards = withCard(cards, phonemeId, before);
   }
   return { cards, log };

@@ -65,11 +65,14 @@ function drawString(syllables: readonly Syllable[], previous: string, random: Ra
   const fitting = (place: 'first' | 'middle' | 'last'): Syllable[] =>
     syllables.filter((syllable) => syllable[place]);
   const length = randomInt(MIN_STRING_SYLLABLES, MAX_STRING_SYLLABLES, random);
-  const openings = preferring(fitting('first'), ({ text }) => !previous.startsWith(text));
+  const endings = preferring(fitting('last'), ({ text }) => !previous.endsWith(text));
+  const ending = pick(endings, random);
+  // One that can only stand last (ൽ, ৎ) has no vowel, so it adds no syllable.
+  const middleCount = length - (ending.middle ? 2 : 1);
   const parts = [
-    pick(openings, random),
-    ...Array.from({ length: length - 2 }, () => pick(fitting('middle'), random)),
-    pick(fitting('last'), random),
+    pick(fitting('first'), random),
+    ...Array.from({ length: middleCount }, () => pick(fitting('middle'), random)),
+    ending,
   ];
   return {
     text: parts.map(({ text }) => text).join(''),

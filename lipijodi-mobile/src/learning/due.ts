@@ -16,9 +16,10 @@ export function isDueToday(card: Card, now: number): boolean {
   return isDue(card, now) || isOnSameDay(card.dueAt, now);
 }
 
+/** By date, because dayjs ends a day an hour early where clocks go back at midnight. */
 export function isOnSameDay(time: number | null, now: number): boolean {
-  // dayjs is slow to find a day's bounds, and most times are plainly too far off to need them.
-  return time !== null && Math.abs(time - now) < 2 * MS_PER_DAY && dayjs(now).isSame(time, 'day');
+  const isNear = time !== null && Math.abs(time - now) < 2 * MS_PER_DAY;
+  return isNear && dayjs(time).date() === dayjs(now).date();
 }
 
 /** When the next card falls due: `now` if one is waiting, null if none is scheduled. */

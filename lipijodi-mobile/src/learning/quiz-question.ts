@@ -40,15 +40,22 @@ export function buildQuestion(
 ): Question {
   const asked = rowOf(knownScript, targetScript, phonemeId);
   const others = shuffle(comparison(knownScript, targetScript), random);
+  const sameCategory = others.filter((row) => row.category === asked.category);
+  const sharedCarrier = carrierId ?? carriersOf(targetScript, phonemeId)[0];
   const candidates = [
     ...asked.lookAlikes.map((id) => rowOf(knownScript, targetScript, id)),
-    ...others.filter((row) => row.category === asked.category),
+    ...sameCategory.filter(takesCarrier),
+    ...sameCategory,
     ...others,
   ];
 
   // Signs share one carrier, so that only the sign tells the options apart.
+  function takesCarrier(row: ComparisonRow): boolean {
+    return carriersOf(targetScript, row.phonemeId).some((id) => id === sharedCarrier);
+  }
+
   function letterOf(row: ComparisonRow): QuizLetter {
-    const carrier = carriersOf(targetScript, row.phonemeId).find((id) => id === carrierId);
+    const carrier = takesCarrier(row) ? sharedCarrier : undefined;
     const face = faceOf(knownScript, targetScript, row.phonemeId, carrier);
     return { phonemeId: row.phonemeId, face };
   }

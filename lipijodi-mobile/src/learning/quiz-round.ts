@@ -45,13 +45,14 @@ export function startRound(
   return nextQuestion(round, direction, random);
 }
 
-/** Never the letter just shown, so turning the direction round cannot give an answer away. */
+/** Avoids the letter just shown, so that turning the direction round gives no answer away. */
 export function nextQuestion(round: QuizRound, direction: Direction, random: Random): QuizRound {
   const { pair, cards, pool, results } = round;
   if (results.length === ROUND_LENGTH) return { ...round, question: null, chosen: null };
 
   const timesAsked = (id: PhonemeId): number => results.filter((r) => r.phonemeId === id).length;
-  const others = preferring(pool, (id) => id !== round.question?.answer.phonemeId);
+  const askable = pool.length < ROUND_LENGTH ? pool : pool.filter((id) => timesAsked(id) === 0);
+  const others = preferring(askable, (id) => id !== round.question?.answer.phonemeId);
   const fewest = Math.min(...others.map(timesAsked));
   const candidates = others.filter((id) => timesAsked(id) === fewest);
 

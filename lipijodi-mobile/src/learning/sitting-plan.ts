@@ -1,4 +1,4 @@
-import type { PhonemeId, ScriptId, Word } from 'lipijodi-content';
+import { carriersOf, type PhonemeId, type ScriptId, type Word } from 'lipijodi-content';
 
 import { type Card, cardOf, type Cards, metLetters } from '@/learning/card';
 import { chooseCarrier, teachingIds } from '@/learning/letters';
@@ -63,13 +63,19 @@ export function planSteps(
     return [...meetings, ...asks];
   }
 
+  function lacksCarrier(phonemeId: PhonemeId): boolean {
+    const carriers = carriersOf(script, phonemeId);
+    return carriers.length > 0 && !carriers.some((id) => met.has(id));
+  }
+
   const taught = letters.filter((id) => cardOf(cards, id).taught);
   const untaught = teachingIds(script).filter((id) => letters.includes(id) && !taught.includes(id));
-  const quizzedOnly = untaught.filter((id) => met.has(id));
-  const unseen = untaught.filter((id) => !met.has(id));
+  // Letters missed in a quiz are due, so they lead; but a sign waits for a consonant to sit on.
+  const leading = untaught.filter((id) => met.has(id) && !lacksCarrier(id));
+  const following = untaught.filter((id) => !leading.includes(id));
   return [
     ...taught.map((id) => ask(id, cardOf(cards, id).lastCarrierId)),
-    ...evenGroups([...quizzedOnly, ...unseen]).flatMap(introduce),
+    ...evenGroups([...leading, ...following]).flatMap(introduce),
   ];
 }
 

@@ -34,5 +34,6 @@ export function exampleWords(
 }
 
 export function wordOfTheDay(words: readonly Word[], now: number): Word | undefined {
-  return words[(Number(dayjs(now).format('YYMMDD')) * DAILY_STRIDE) % words.length];
+  const dayNumber = dayjs(now).diff('1970-01-01', 'day');
+  return words[(dayNumber * DAILY_STRIDE) % words.length];
 }
