@@ -17,7 +17,7 @@ export interface DeckStore extends SavedStore<StoredDeck> {
   /** False if the cards have changed since, in which case nothing is undone. */
   undo: (receipt: Receipt) => Promise<boolean>;
   reset: () => Promise<void>;
-  /** Finishes a reset that was cut short. */
+  /** Finishes a reset that was cut short. Never rejects, as the next launch tries again. */
   clearLeftovers: () => Promise<void>;
 }
 
@@ -63,11 +63,14 @@ export function createDeckStore(
     await clearLeftovers();
   }
 
-  function clearLeftovers(): Promise<void> {
-    return clearStalePages(disk, course.id, () => {
-      const { value, fault } = saved.getState();
-      return fault || value.resetAt === null ? Infinity : pagesInUse(value);
+  async function clearLeftovers(): Promise<void> {
+    // Goes by the stored deck, because another tab may have sealed pages since this one read it.
+    const clearing = saved.update(async (latest) => {
+      if (latest.resetAt === null) return latest;
+      await clearStalePages(disk.storage, course.id, pagesInUse(latest));
+      return latest;
     });
+    await clearing.catch(() => {});
   }
 
   return { ...saved, answer, undo, reset, clearLeftovers };

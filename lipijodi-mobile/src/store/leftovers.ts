@@ -1,26 +1,31 @@
+import type { KeyValueStorage } from '@/lib/versioned-json';
 import { coursePrefix, pageFromKey } from '@/store/keys';
 import type { Disk } from '@/store/saved-store';
 
-export function clearDeletedCourses(disk: Disk, courseIds: readonly string[]): Promise<void> {
-  return clearKeys(disk, (key) => courseIds.some((id) => key.startsWith(coursePrefix(id))));
+/** Never rejects: the deletion itself is stored by now, and the next launch clears again. */
+export async function clearDeletedCourses(disk: Disk, courseIds: readonly string[]): Promise<void> {
+  if (courseIds.length === 0) return;
+  const isDeleted = (key: string): boolean =>
+    courseIds.some((id) => key.startsWith(coursePrefix(id)));
+  await disk.inTurn(() => clearKeys(disk.storage, isDeleted)).catch(() => {});
 }
 
-/** Clears the log pages from before a reset. `pagesInUse` is asked on this change's own turn. */
+/** Clears the log pages from before a reset. */
 export function clearStalePages(
-  disk: Disk,
+  storage: KeyValueStorage,
   courseId: string,
-  pagesInUse: () => number,
+  pagesInUse: number,
 ): Promise<void> {
-  return clearKeys(disk, (key) => {
+  return clearKeys(storage, (key) => {
     const page = key.startsWith(coursePrefix(courseId)) ? pageFromKey(key) : null;
-    return page !== null && page >= pagesInUse();
+    return page !== null && page >= pagesInUse;
   });
 }
 
-/** Never rejects: the change itself is stored by now, and the next launch clears again. */
-function clearKeys({ storage, inTurn }: Disk, isLeftover: (key: string) => boolean): Promise<void> {
-  return inTurn(async () => {
-    const leftovers = (await storage.getAllKeys()).filter(isLeftover);
-    if (leftovers.length > 0) await storage.multiRemove(leftovers);
-  }).catch(() => {});
+async function clearKeys(
+  storage: KeyValueStorage,
+  isLeftover: (key: string) => boolean,
+): Promise<void> {
+  const leftovers = (await storage.getAllKeys()).filter(isLeftover);
+  if (leftovers.length > 0) await storage.multiRemove(leftovers);
 }

@@ -49,7 +49,7 @@ export function createOutbox(disk: Disk, profile: ProfileStore, services: Servic
   async function enqueue({ name, pair, counts }: UsageEvent): Promise<void> {
     const props = { known: pair.knownScript, target: pair.targetScript, ...counts };
     const event = { name, props, at: new Date(now()).toISOString() };
-    await profile.load();
+    await profile.latest();
     await queue.update((stored) => {
       const installId = consentingId(profile.getState());
       const events = [...stillWanted(stored).events, event].slice(-MAX_QUEUED_EVENTS);
@@ -58,7 +58,7 @@ export function createOutbox(disk: Disk, profile: ProfileStore, services: Servic
   }
 
   async function sendDeletions(client: StatsClient): Promise<void> {
-    for (const installId of profile.getState().value.pendingDeletions) {
+    for (const installId of (await profile.latest()).pendingDeletions) {
       if ((await client.requestDeletion(installId)) !== 'accepted') continue;
       await profile.update((latest) => ({
         ...latest,
@@ -69,7 +69,7 @@ export function createOutbox(disk: Disk, profile: ProfileStore, services: Servic
 
   /** True if a batch left the queue, so that another may follow. */
   async function sendBatch(client: StatsClient): Promise<boolean> {
-    if ((await profile.load()).fault) return false;
+    await profile.latest();
     const { signal } = consent;
     const { installId, events } = await queue.update(stillWanted);
     const batch = events.slice(0, MAX_BATCH_EVENTS);
@@ -106,11 +106,8 @@ export function createOutbox(disk: Disk, profile: ProfileStore, services: Servic
   }
 
   async function setEnabled(statsEnabled: boolean): Promise<void> {
-    const wasOff = !profile.getState().value.settings.statsEnabled;
-    // What turning off failed to clear must not come back to life.
-    if (statsEnabled && wasOff) await queue.overwrite(() => EMPTY);
     await profile.changeSettings({ statsEnabled });
-    if (!statsEnabled) await discardQueue();
+    await (statsEnabled ? queue.load() : discardQueue());
   }
 
   async function requestDeletion(): Promise<void> {

@@ -2,8 +2,15 @@ import * as v from 'valibot';
 
 import type { ScriptPair } from '@/learning/card';
 import type { Services } from '@/lib/services';
-import { type Profile, ProfileSchema, type RANGES, type Settings } from '@/store/format';
-import { courseFromKey, PROFILE_KEY } from '@/store/keys';
+import { decode } from '@/lib/versioned-json';
+import {
+  OutboxSchema,
+  type Profile,
+  ProfileSchema,
+  type RANGES,
+  type Settings,
+} from '@/store/format';
+import { courseFromKey, OUTBOX_KEY, PROFILE_KEY } from '@/store/keys';
 import { clearDeletedCourses } from '@/store/leftovers';
 import {
   blankProfile,
@@ -32,9 +39,33 @@ export function createProfileStore(disk: Disk, { now, newId }: Services): Profil
   const blank = blankProfile(newId());
   const saved = createSavedStore(disk, PROFILE_KEY, ProfileSchema, blank);
 
-  // Checked on the way in too: one bad setting would make the whole profile unreadable.
   async function commit(change: (latest: Profile) => Profile): Promise<void> {
-    await saved.update((latest) => v.parse(ProfileSchema, change(latest)));
+    await saved.update(async (latest) => {
+      // Checked on the way in too: one bad setting would make the whole profile unreadable.
+      const next = v.parse(ProfileSchema, change(latest));
+      // Events that turning statistics off failed to clear must not come back to life.
+      const turnsStatsOn = next.settings.statsEnabled && !latest.settings.statsEnabled;
+      if (turnsStatsOn) await disk.storage.multiRemove([OUTBOX_KEY]);
+      return next;
+    });
+  }
+
+  /** The queue has a copy of the id, without which what was sent could not be deleted. */
+  async function recoverInstallId(): Promise<string> {
+    const text = await disk.storage.getItem(OUTBOX_KEY).catch(() => null);
+    const queue = decode(text ?? '', OutboxSchema);
+    return ('value' in queue && queue.value.installId) || newId();
+  }
+
+  async function rebuild(): Promise<void> {
+    // It may have been a read that failed, and not the profile.
+    if (!(await saved.load()).fault) return;
+    const keys = await disk.storage.getAllKeys();
+    const courses = keys.flatMap((key) => courseFromKey(key, now()) ?? []);
+    const installId = await recoverInstallId();
+    // The learner's choice is lost with the profile, and off is the safe guess.
+    const fresh = withSettings(blank, { installId, statsEnabled: false, onboarded: true });
+    await saved.overwrite(() => courses.reduce(withCourse, fresh));
   }
 
   return {
@@ -52,12 +83,6 @@ export function createProfileStore(disk: Disk, { now, newId }: Services): Profil
     changeSettings: (changes) => commit((profile) => withSettings(profile, changes)),
     stepSetting: (name, direction) =>
       commit((profile) => withSettingStepped(profile, name, direction)),
-    rebuild: async () => {
-      const keys = await disk.storage.getAllKeys();
-      const courses = keys.flatMap((key) => courseFromKey(key, now()) ?? []);
-      // The learner's choice is lost with the profile, and off is the safe guess.
-      const fresh = withSettings(blank, { statsEnabled: false, onboarded: true });
-      await saved.overwrite(() => courses.reduce(withCourse, fresh));
-    },
+    rebuild,
   };
 }

@@ -15,6 +15,8 @@ export interface Saved<T> {
 /** A zustand store that mirrors one storage key. Every change is written first, shown second. */
 export interface SavedStore<T> extends Omit<StoreApi<Saved<T>>, 'setState'> {
   load: () => Promise<Saved<T>>;
+  /** The stored value, for background work: a read that fails rejects, and sets no fault. */
+  latest: () => Promise<T>;
   /** Changes the latest stored value. Rejects, changing nothing, if it cannot be read or written. */
   update: (change: (latest: T) => T | Promise<T>) => Promise<T>;
   /** Writes over whatever is there, readable or not, so only a learner's own choice calls it. */
@@ -71,6 +73,7 @@ export function createSavedStore<T extends object>(
   return {
     ...store,
     load: () => inTurn(load),
+    latest: () => inTurn(() => update((value) => value)),
     update: (change) => inTurn(() => update(change)),
     overwrite: (make) => inTurn(() => write(make())),
   };

@@ -14,7 +14,7 @@ export interface Stores {
   voices: VoiceStore;
   /** Reads storage into the stores. An unreadable value shows as its store's `fault`. */
   load: () => Promise<void>;
-  /** Finishes deletions and resets that were cut short. Call it straight after `load`. */
+  /** Finishes deletions and resets that were cut short. Call it after `load`. */
   clearLeftovers: () => Promise<void>;
 }
 

@@ -16,7 +16,8 @@ export function createVoiceStore(speech: Speech): VoiceStore {
     refresh: () => {
       speech.listVoices().then(
         (voices) => set({ voices }),
-        () => set({ voices: [] }),
+        // A failure to list the voices does not mean that they are gone.
+        () => {},
       );
     },
   }));
