@@ -22,6 +22,11 @@ export function useKeys(actions: Record<string, (() => void) | undefined>): void
   }, []);
 }
 
+/** `detail` is a browser's count of clicks, which is 0 when a key pressed the control. */
+export function isKeyPress(event: object): boolean {
+  return 'detail' in event && event.detail === 0;
+}
+
 /** Props for a radio or a switch, which react-native-web presses on Enter but not on Space. */
 export function pressOnSpace(onPress: () => void): object {
   if (Platform.OS !== 'web') return {};

@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { type GestureResponderEvent, Pressable, type PressableProps } from 'react-native';
 
 import { isDoubleTap, type Tap } from '@/lib/double-tap';
-import { pressOnSpace } from '@/web/keys';
+import { isKeyPress, pressOnSpace } from '@/web/keys';
 
 // Shared by all controls, because a double tap's second half usually lands on a different one.
-let lastTap: Tap | null = null;
+let lastTap: (Tap & { repeatable: boolean }) | null = null;
 
-function acceptTap(
-  { nativeEvent, timeStamp }: GestureResponderEvent,
-  repeatable: boolean,
-): boolean {
-  const tap = { x: nativeEvent.pageX, y: nativeEvent.pageY, atMs: timeStamp };
-  if (!repeatable && isDoubleTap(lastTap, tap)) return false;
+function acceptTap(event: GestureResponderEvent, repeatable: boolean): boolean {
+  if (isKeyPress(event)) return true;
+  const { nativeEvent, timeStamp } = event;
+  const tap = { x: nativeEvent.pageX, y: nativeEvent.pageY, atMs: timeStamp, repeatable };
+  const isQuickRun = repeatable && lastTap?.repeatable;
+  if (!isQuickRun && isDoubleTap(lastTap, tap)) return false;
   lastTap = tap;
   return true;
 }

@@ -1,5 +1,6 @@
 import { CATEGORIES, type Category } from 'lipijodi-content';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Header } from '@/components/ui/header';
 import { Screen, ScrollBody } from '@/components/ui/screen';
@@ -15,7 +16,7 @@ const FIRST_GROUP: readonly Category[] = CATEGORIES.slice(0, 1);
 
 export default function ChartScreen(): ReactNode {
   const course = useCourse();
-  const { scrollRef, current, jumpTo, onScroll, onGroupLayout } = useGroupScroll();
+  const { scrollRef, current, jumpTo, onScroll, onIntroLayout, onGroupLayout } = useGroupScroll();
   const groups = useFirstFrameDrawn() ? CATEGORIES : FIRST_GROUP;
   const header = (
     <>
@@ -27,10 +28,14 @@ export default function ChartScreen(): ReactNode {
   return (
     <Screen title={t('chart.title')} header={header}>
       <ScrollBody ref={scrollRef} onScroll={onScroll} scrollEventThrottle={64}>
-        <ScriptDifferences pair={course} />
-        {groups.map((category) => (
-          <ChartGroup key={category} pair={course} category={category} onLayout={onGroupLayout} />
-        ))}
+        <View onLayout={onIntroLayout}>
+          <ScriptDifferences pair={course} />
+        </View>
+        <View className="gap-3">
+          {groups.map((category) => (
+            <ChartGroup key={category} pair={course} category={category} onLayout={onGroupLayout} />
+          ))}
+        </View>
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,11 @@
 import { CATEGORIES, type Category } from 'lipijodi-content';
 import { type RefObject, useRef, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+import type {
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ScrollView,
+} from 'react-native';
 
 /** A group counts as current a little before its title reaches the top. */
 const LEAD_PX = 80;
@@ -10,17 +15,27 @@ interface GroupScroll {
   current: Category;
   jumpTo: (category: Category) => void;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
-  onGroupLayout: (category: Category, top: number) => void;
+  /** For what stands above the groups. The web reports its change of size, but not their move. */
+  onIntroLayout: (event: LayoutChangeEvent) => void;
+  /** `offset` counts from the first group. */
+  onGroupLayout: (category: Category, offset: number) => void;
 }
 
 /** Keeps the chart's chips and its scroll position in step. */
 export function useGroupScroll(): GroupScroll {
   const scrollRef = useRef<ScrollView>(null);
-  const tops = useRef(new Map<Category, number>());
+  const introHeight = useRef(0);
+  const offsets = useRef(new Map<Category, number>());
+  const chosenBeforeLayout = useRef<Category>(null);
   const [current, setCurrent] = useState<Category>(CATEGORIES[0]);
 
+  const topOf = (category: Category): number =>
+    introHeight.current + (offsets.current.get(category) ?? NaN);
+
   function jumpTo(category: Category): void {
-    scrollRef.current?.scrollTo({ y: tops.current.get(category), animated: false });
+    const isLaidOut = offsets.current.has(category);
+    chosenBeforeLayout.current = isLaidOut ? null : category;
+    if (isLaidOut) scrollRef.current?.scrollTo({ y: topOf(category), animated: false });
     setCurrent(category);
   }
 
@@ -29,15 +44,17 @@ export function useGroupScroll(): GroupScroll {
     // The last group is too short ever to reach the top.
     const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
     const line = isAtEnd ? Infinity : contentOffset.y + LEAD_PX;
-    const passed = CATEGORIES.filter((category) => (tops.current.get(category) ?? NaN) <= line);
-    setCurrent(passed.at(-1) ?? CATEGORIES[0]);
+    setCurrent(CATEGORIES.filter((category) => topOf(category) <= line).at(-1) ?? CATEGORIES[0]);
   }
 
-  function onGroupLayout(category: Category, top: number): void {
-    const wasChosenEarly = !tops.current.has(category) && category === current;
-    tops.current.set(category, top);
-    if (wasChosenEarly && category !== CATEGORIES[0]) jumpTo(category);
+  function onIntroLayout({ nativeEvent }: LayoutChangeEvent): void {
+    introHeight.current = nativeEvent.layout.y + nativeEvent.layout.height;
   }
 
-  return { scrollRef, current, jumpTo, onScroll, onGroupLayout };
+  function onGroupLayout(category: Category, offset: number): void {
+    offsets.current.set(category, offset);
+    if (category === chosenBeforeLayout.current) jumpTo(category);
+  }
+
+  return { scrollRef, current, jumpTo, onScroll, onIntroLayout, onGroupLayout };
 }

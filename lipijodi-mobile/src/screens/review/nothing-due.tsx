@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
@@ -15,7 +15,10 @@ import { t } from '@/i18n/translate';
 
 export function NothingDue(): ReactNode {
   const now = useNow();
-  const { nextDueAt, isPaused } = useAgenda(useCourse(), now);
+  const { due, fresh, nextDueAt, isPaused } = useAgenda(useCourse(), now);
+  // Cards have fallen due while the screen was open.
+  if (due.length + fresh.length > 0) return <Redirect href="/review" />;
+
   const footer = (
     <>
       {isPaused && (
