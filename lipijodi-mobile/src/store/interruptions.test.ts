@@ -20,8 +20,8 @@ const ACTIONS = {
   read: [24, (app, dice) => app.deck().answer(answers('readAloud', 90, dice))],
   undo: [10, (app, _, receipt) => app.deck().undo(receipt)],
   reset: [3, (app) => app.deck().reset()],
-  add: [3, (app, dice) => app.profile.addCourse(pick(ALL_PAIRS.slice(0, 3), dice))],
-  switch: [3, (app, dice) => app.profile.activateCourse(pick(app.courses(), dice).id)],
+  add: [7, (app, dice) => app.profile.addCourse(pick(ALL_PAIRS.slice(0, 3), dice))],
+  switch: [4, (app, dice) => app.profile.activateCourse(pick(app.courses(), dice).id)],
   delete: [3, (app, dice) => app.profile.deleteCourse(pick(app.courses(), dice).id)],
   settings: [3, (app, dice) => app.profile.changeSettings({ newPerDay: randomInt(0, 50, dice) })],
   record: [12, (app) => app.finishQuiz()],
@@ -39,8 +39,8 @@ function launchOffline({ stored, time }) {
   return launch(device);
 }
 
-const perform = (app, { name, time, receipt }) =>
-  ACTIONS[name][1](app, seededRandom(time / 1000), receipt);
+const perform = (app, { name, seed, receipt }) =>
+  ACTIONS[name][1](app, seededRandom(seed), receipt);
 
 /** All that a learner has. */
 const shownBy = (app) => ({
@@ -70,7 +70,7 @@ beforeAll(async () => {
   for (let time = NOW + HOUR_MS; run.length < RUN_LENGTH; time += HOUR_MS) {
     const before = run.at(-1)?.after ?? (await stateOf(app));
     const name = app.course() ? pick(Object.keys(ACTIONS), dice, (key) => ACTIONS[key][0]) : 'add';
-    const step = { name, time, receipt, stored: app.stored() };
+    const step = { name, time, seed: run.length, receipt, stored: app.stored() };
     app = await launchOffline(step);
     app.storage.writesLeft = PLENTY;
     const result = await perform(app, step);
