@@ -1,14 +1,17 @@
 import { ExpoRoot } from 'expo-router';
-import { preventAutoHideAsync } from 'expo-splash-screen';
+import { preventAutoHideAsync, setOptions } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { ServicesProvider } from '@/hooks/use-services';
 import type { Services } from '@/lib/services';
 
+const SPLASH_FADE_MS = 150;
+
 const routes = require.context('./app', true, /\.tsx$/);
 
 // The root layout hides the splash as soon as storage has been read.
 void preventAutoHideAsync();
+setOptions({ duration: SPLASH_FADE_MS });
 
 interface RootProps {
   services: Services;

@@ -2,7 +2,6 @@ import { scriptOf, type ScriptId } from 'lipijodi-content';
 import type { ReactNode } from 'react';
 import { Text, type TextStyle } from 'react-native';
 
-import { TYPE_STYLES } from '@/components/ui/type-scale';
 import { type Tone, TONE_CLASSES } from '@/components/ui/ui-text';
 import { useScriptFont } from '@/lib/fonts';
 import { centreShiftEm, LINE_HEIGHT_EM, textWidthEm } from '@/lib/glyph-metrics';
@@ -24,14 +23,22 @@ interface Fit {
 interface IndicTextProps {
   script: ScriptId;
   tone: Tone;
-  /** Left out inside a note, where the text flows with the sentence. */
   fit?: Fit;
+  /** In place of `fit` inside a note, where the text flows with the sentence. */
+  inlineStyle?: TextStyle;
   testID?: string;
   children: string;
 }
 
 /** Draws all Indic text: in the script's own font, on one line, never clipped. */
-export function IndicText({ script, tone, fit, testID, children }: IndicTextProps): ReactNode {
+export function IndicText({
+  script,
+  tone,
+  fit,
+  inlineStyle,
+  testID,
+  children,
+}: IndicTextProps): ReactNode {
   const font = useScriptFont(script);
   const language = scriptOf(script).ttsLocale;
   return (
@@ -39,12 +46,9 @@ export function IndicText({ script, tone, fit, testID, children }: IndicTextProp
       testID={testID}
       lang={language}
       accessibilityLanguage={language}
-      allowFontScaling={!fit}
+      allowFontScaling={false}
       className={TONE_CLASSES[tone]}
-      style={[
-        font ?? UNTIL_FONT_LOADS,
-        fit ? fittedStyle(children, script, fit) : TYPE_STYLES.noteLetter,
-      ]}
+      style={[font ?? UNTIL_FONT_LOADS, fit ? fittedStyle(children, script, fit) : inlineStyle]}
     >
       {children}
     </Text>
@@ -66,7 +70,7 @@ function fittedStyle(text: string, script: ScriptId, fit: Fit): TextStyle {
     marginLeft: align === 'center' ? -overhang / 2 : 0,
     marginRight: align === 'center' ? -overhang / 2 : -overhang,
     marginVertical: ((fit.height ?? lineHeight) - lineHeight) / 2,
-    top: centreShiftEm(script) * fontSize,
+    transform: [{ translateY: centreShiftEm(script) * fontSize }],
     flexShrink: 0,
     textAlign: align,
   };

@@ -2,6 +2,7 @@ import { scriptRuns } from 'lipijodi-content';
 import type { ReactNode } from 'react';
 
 import { IndicText } from '@/components/indic-text';
+import { useTypeStyle } from '@/components/ui/type-scale';
 import { type Tone, UiText } from '@/components/ui/ui-text';
 import type { ScriptPair } from '@/learning/card';
 
@@ -14,6 +15,7 @@ interface NoteTextProps {
 
 /** An English sentence with letters in it: blue for the target script, gold for any other. */
 export function NoteText({ pair, children, ...rest }: NoteTextProps): ReactNode {
+  const letterStyle = useTypeStyle('noteLetter');
   return (
     <UiText variant="note" {...rest}>
       {scriptRuns(children).map(({ text, scriptId }, index) =>
@@ -21,6 +23,7 @@ export function NoteText({ pair, children, ...rest }: NoteTextProps): ReactNode 
           <IndicText
             key={index}
             script={scriptId}
+            inlineStyle={letterStyle}
             tone={scriptId === pair.targetScript ? 'target' : 'known'}
           >
             {text}

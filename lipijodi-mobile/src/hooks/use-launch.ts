@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useServices, useStores } from '@/hooks/use-services';
 
-/** Android's first answer can be an empty list, while its speech engine is still starting. */
+/** A speech engine that is still starting can answer with only some of its voices, or none. */
 const SECOND_VOICE_CHECK_MS = 2000;
 
 /** Opens the stores, then keeps them in step with the device. */

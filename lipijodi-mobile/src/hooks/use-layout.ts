@@ -1,4 +1,5 @@
-import { useWindowDimensions } from 'react-native';
+import { Dimensions, type ScaledSize } from 'react-native';
+import { create } from 'zustand';
 
 import { BROWSER_TEXT_SCALE } from '@/web/text-scale';
 
@@ -11,7 +12,9 @@ const SHORT_SCREEN_PX = 700;
 const NARROW_SCREEN_PX = 360;
 const LARGE_TEXT_SCALE = 1.3;
 
-export interface Layout {
+interface Layout {
+  /** The learner's text size setting; 1 is the usual size. */
+  textScale: number;
   /** The room between the gutters. */
   contentWidth: number;
   /** The room inside a full-width panel. */
@@ -24,11 +27,12 @@ export interface Layout {
   hasLargeText: boolean;
 }
 
-export function useLayout(): Layout {
-  const { width, height, fontScale } = useWindowDimensions();
+function layoutOf({ width, height, fontScale }: ScaledSize): Layout {
   const contentWidth = Math.min(width, COLUMN_MAX_PX) - 2 * GUTTER_PX;
-  const hasLargeText = fontScale * BROWSER_TEXT_SCALE > LARGE_TEXT_SCALE;
+  const textScale = fontScale * BROWSER_TEXT_SCALE;
+  const hasLargeText = textScale > LARGE_TEXT_SCALE;
   return {
+    textScale,
     contentWidth,
     panelWidth: contentWidth - 2 * PANEL_INSET_PX,
     isTight: height < SHORT_SCREEN_PX,
@@ -36,3 +40,8 @@ export function useLayout(): Layout {
     hasLargeText,
   };
 }
+
+/** A store, so that the hundreds of texts on a chart share one listener. */
+export const useLayout = create(() => layoutOf(Dimensions.get('window')));
+
+Dimensions.addEventListener('change', ({ window }) => useLayout.setState(layoutOf(window)));

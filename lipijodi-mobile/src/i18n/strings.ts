@@ -140,7 +140,8 @@ export const STRINGS = {
     'To add a voice, search Settings for “text-to-speech”, then choose Install voice data.',
   'speech.installElsewhere':
     'To add a voice, install the language in your device’s speech settings.',
-  'speech.failed': 'Couldn’t play the sound.',
+  'speech.failed':
+    'Couldn’t play the sound. Check that the voice is installed, or restart the app.',
 
   'quiz.title': 'Quiz',
   'quiz.direction': 'Direction',

@@ -16,8 +16,11 @@ const onForeground: Subscribe = (listener) => {
 };
 
 const onOnline: Subscribe = (listener) => {
-  const subscription = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected) listener();
+  // Android repeats the event on every small change of signal.
+  let wasOnline = false;
+  const subscription = addNetworkStateListener(({ isInternetReachable = false }) => {
+    if (isInternetReachable && !wasOnline) listener();
+    wasOnline = isInternetReachable;
   });
   return () => subscription.remove();
 };

@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 import { type PhonemeId, SCRIPT_IDS, type ScriptId } from 'lipijodi-content';
 
+/** Screens draw their own headers. */
+export const STACK_OPTIONS = { headerShown: false };
+
 /** A screen opened from a link has nothing behind it, so Home stands in. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();

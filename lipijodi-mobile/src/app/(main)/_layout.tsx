@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { CourseContext } from '@/hooks/use-course';
 import { useProfile } from '@/hooks/use-profile';
-import { useStackOptions } from '@/hooks/use-stack-options';
+import { STACK_OPTIONS } from '@/lib/navigation';
 import { CourseGate } from '@/screens/trouble/course-gate';
 import { activeCourseOf } from '@/store/profile';
 
@@ -26,12 +26,11 @@ function gate({
 
 export default function MainLayout(): ReactNode {
   const course = useProfile(useShallow(activeCourseOf));
-  const screenOptions = useStackOptions();
   if (!course) return <Redirect href="/welcome" />;
 
   return (
     <CourseContext value={course}>
-      <Stack screenOptions={screenOptions} screenLayout={gate}>
+      <Stack screenOptions={STACK_OPTIONS} screenLayout={gate}>
         <Stack.Screen name="index" />
         {/* A swipe to the right grades the card, so it must not also mean Back. */}
         <Stack.Screen name="review" options={{ gestureEnabled: false }} />

@@ -1,11 +1,11 @@
-import { Redirect, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ReturnHome } from '@/components/return-home';
 import { useProfile } from '@/hooks/use-profile';
-import { useStackOptions } from '@/hooks/use-stack-options';
+import { STACK_OPTIONS } from '@/lib/navigation';
 
 export default function OnboardingLayout(): ReactNode {
   const hasCourses = useProfile(({ courses }) => courses.length > 0);
-  const screenOptions = useStackOptions();
-  return hasCourses ? <Redirect href="/" /> : <Stack screenOptions={screenOptions} />;
+  return hasCourses ? <ReturnHome /> : <Stack screenOptions={STACK_OPTIONS} />;
 }

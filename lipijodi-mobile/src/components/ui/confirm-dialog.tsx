@@ -35,10 +35,15 @@ export function ConfirmDialog({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View className="flex-1 items-center justify-center bg-scrim/60 px-5 py-14">
+      <View
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        className="flex-1 items-center justify-center bg-scrim/60 px-5 py-14"
+      >
         <View className="w-full max-w-[400px] shrink gap-2 rounded-3xl border border-line bg-card p-5">
           <ScrollView
             tabIndex={0}
+            alwaysBounceVertical={false}
             className="mb-3 grow-0 web:outline-none"
             contentContainerClassName="gap-2"
           >

@@ -29,6 +29,7 @@ export function StagePanel({ children }: ChildrenProps): ReactNode {
     <View className={clsx(PANEL_CLASSES, 'flex-1 overflow-hidden')}>
       <ScrollView
         tabIndex={0}
+        alwaysBounceVertical={false}
         contentContainerClassName="grow items-center justify-center gap-3 p-4"
       >
         {children}

@@ -13,6 +13,8 @@ export function Toasts(): ReactNode {
   return (
     <Toaster
       position="top-center"
+      // The overlay would take VoiceOver's focus away from the screen.
+      fullWindowOverlay={false}
       animation={ANIMATION}
       toastOptions={{ style, titleStyle: { color: ink } }}
     />

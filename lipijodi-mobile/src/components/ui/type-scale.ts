@@ -1,6 +1,6 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 
-import { BROWSER_TEXT_SCALE } from '@/web/text-scale';
+import { useLayout } from '@/hooks/use-layout';
 
 interface TypeStep {
   size: number;
@@ -10,7 +10,7 @@ interface TypeStep {
   maxScale: number;
 }
 
-export const TYPE_SCALE = {
+const TYPE_SCALE = {
   figure: { size: 52, line: 60, weight: '700', maxScale: 1.1 },
   title: { size: 28, line: 36, weight: '700', maxScale: 1.4 },
   heading: { size: 20, line: 28, weight: '700', maxScale: 1.6 },
@@ -32,11 +32,20 @@ export const TYPE_SCALE = {
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
-export const TYPE_STYLES = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(TYPE_SCALE).map(([variant, { size, line, weight, maxScale }]) => {
-      const scale = Math.min(BROWSER_TEXT_SCALE, maxScale);
-      return [variant, { fontSize: size * scale, lineHeight: line * scale, fontWeight: weight }];
-    }),
-  ),
-);
+const sheetsByScale = new Map<number, Record<string, TextStyle>>();
+
+function createSheet(textScale: number): Record<string, TextStyle> {
+  const styles = Object.entries(TYPE_SCALE).map(([variant, { size, line, weight, maxScale }]) => {
+    const scale = Math.min(textScale, maxScale);
+    return [variant, { fontSize: size * scale, lineHeight: line * scale, fontWeight: weight }];
+  });
+  return StyleSheet.create(Object.fromEntries(styles));
+}
+
+/** Already scaled, because Android would scale the line by a different amount from its letters. */
+export function useTypeStyle(variant: TextVariant): TextStyle | undefined {
+  return useLayout(({ textScale }) => {
+    if (!sheetsByScale.has(textScale)) sheetsByScale.set(textScale, createSheet(textScale));
+    return sheetsByScale.get(textScale)?.[variant];
+  });
+}

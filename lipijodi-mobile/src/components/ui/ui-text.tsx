@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { type TextVariant, TYPE_SCALE, TYPE_STYLES } from '@/components/ui/type-scale';
+import { type TextVariant, useTypeStyle } from '@/components/ui/type-scale';
 import type { ColorToken } from '@/lib/palette';
 
 export const TONE_CLASSES = {
@@ -34,11 +34,12 @@ export function UiText({
   style,
   ...rest
 }: UiTextProps): ReactNode {
+  const typeStyle = useTypeStyle(variant);
   return (
     <Text
-      maxFontSizeMultiplier={TYPE_SCALE[variant].maxScale}
+      allowFontScaling={false}
       className={clsx(TONE_CLASSES[tone], className)}
-      style={[TYPE_STYLES[variant], style]}
+      style={[typeStyle, style]}
       {...rest}
     />
   );

@@ -1,12 +1,15 @@
 import { clsx } from 'clsx';
 import { CATEGORIES, type Category } from 'lipijodi-content';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Tappable } from '@/components/ui/tappable';
 import { UiText } from '@/components/ui/ui-text';
 import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n/translate';
+
+// VoiceOver has no trait for a tab, and would not call it a control at all.
+const CHIP_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface GroupChipsProps {
   current: Category;
@@ -22,7 +25,7 @@ export function GroupChips({ current, onChoose }: GroupChipsProps): ReactNode {
         return (
           <Tappable
             key={category}
-            role="tab"
+            role={CHIP_ROLE}
             aria-selected={isCurrent}
             onPress={() => onChoose(category)}
             className={clsx(

@@ -6,7 +6,7 @@ import { StatsSwitch } from '@/components/stats-switch';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ActionRow, RowDivider } from '@/components/ui/option-row';
 import { useProfile } from '@/hooks/use-profile';
-import { useStores } from '@/hooks/use-services';
+import { useServices, useStores } from '@/hooks/use-services';
 import { t } from '@/i18n/translate';
 import { saveOrWarn, showSuccess } from '@/lib/toasts';
 import { SettingsGroup } from '@/screens/settings/settings-group';
@@ -16,8 +16,9 @@ const hasPendingDeletion = (profile: Profile): boolean => profile.pendingDeletio
 
 export function PrivacySettings(): ReactNode {
   const { profile, outbox } = useStores();
+  const hasServer = useServices().stats !== null;
   const statsEnabled = useProfile(({ settings }) => settings.statsEnabled);
-  const isPending = useProfile(hasPendingDeletion);
+  const isPending = useProfile(hasPendingDeletion) && hasServer;
   const isQueueUnreadable = useStore(outbox, ({ fault }) => fault !== null);
   const [isConfirming, setIsConfirming] = useState(false);
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -9,6 +9,7 @@ import { RowLabel } from '@/components/ui/option-row';
 import { UiText } from '@/components/ui/ui-text';
 import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n/translate';
+import { tellVoiceOver } from '@/lib/voice-over';
 import type { Range } from '@/store/format';
 
 interface StepperRowProps {
@@ -30,6 +31,13 @@ export function StepperRow({
 }: StepperRowProps): ReactNode {
   const { hasLargeText } = useLayout();
   const name = label.toLowerCase();
+
+  const lastTold = useRef(valueText);
+  useEffect(() => {
+    if (valueText !== lastTold.current) tellVoiceOver(valueText);
+    lastTold.current = valueText;
+  }, [valueText]);
+
   return (
     <View className={hasLargeText ? 'gap-2' : 'flex-row items-center gap-2'}>
       <RowLabel icon={icon} label={label} />
