@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/global.css';
 
 import { registerRootComponent, reloadAppAsync } from 'expo';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
