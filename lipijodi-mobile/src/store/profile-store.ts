@@ -65,7 +65,8 @@ export function createProfileStore(disk: Disk, { now, newId }: Services): Profil
     const installId = await recoverInstallId();
     // The learner's choice is lost with the profile, and off is the safe guess.
     const fresh = withSettings(blank, { installId, statsEnabled: false, onboarded: true });
-    await saved.overwrite(() => courses.reduce(withCourse, fresh));
+    // Every course is listed, even a half-deleted twin: only the learner knows which to keep.
+    await saved.overwrite(() => ({ ...fresh, courses, activeCourseId: courses[0]?.id ?? null }));
   }
 
   return {

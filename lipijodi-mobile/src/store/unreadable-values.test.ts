@@ -104,6 +104,16 @@ test('rebuilding keeps a profile that turns out to be readable', async () => {
   expect(reopened.profile.getState()).toEqual(app.profile.getState());
 });
 
+test('after a rebuild, a half-deleted course does not hide the one that replaced it', async () => {
+  const leftover = { ...app.course(), id: app.newId() };
+  app.storage.values.set(deckKey(leftover), app.stored()[deckKey(app.course())]);
+  app.storage.values.set(PROFILE_KEY, '{');
+  const reopened = await app.launchAgain();
+  await reopened.profile.rebuild();
+  const ids = (courses) => courses.map(({ id }) => id);
+  expect(ids(reopened.courses())).toEqual(ids([...app.courses(), leftover]));
+});
+
 test('after a rebuild, the statistics sent before it can still be deleted', async () => {
   const { installId } = app.settings();
   app.storage.values.set(PROFILE_KEY, '{');
