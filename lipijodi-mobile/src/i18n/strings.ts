@@ -106,8 +106,8 @@ export const STRINGS = {
   'chart.vowelSign': 'Vowel signs',
   'chart.consonant': 'Consonants',
   'chart.mark': 'Marks',
-  'chart.exactCell': '{text}, {label}, same as {knownText}',
-  'chart.closestCell': '{text}, {label}, closest match {knownText}',
+  'chart.exactCell': '{text}, {label}, {knownText}: exact match',
+  'chart.closestCell': '{text}, {label}, {knownText}: closest match',
 
   'letter.pageTitle': '{category} {label}',
   'letter.closest': '≈ Closest match',
@@ -213,6 +213,7 @@ export const STRINGS = {
   'settings.speechRate': 'Speech rate',
   'settings.rate': '{rate}×',
   'settings.sample': 'Hear a sample',
+  'settings.sampleIos': 'Hear a sample. No sound? Check silent mode.',
   'settings.decrease': 'Decrease {name}',
   'settings.increase': 'Increase {name}',
   'settings.privacy': 'Privacy',

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Settings from 'lucide-react-native/icons/settings';
@@ -28,17 +29,25 @@ export function HomeHeader({ pair }: HomeHeaderProps): ReactNode {
       <Tappable
         aria-label={t('home.switchCourse', { pair: name })}
         onPress={() => router.push('/courses')}
-        className="min-h-11 flex-1 flex-row items-center rounded-2xl border border-line bg-card py-1 pl-1.5 pr-2"
+        className={clsx(
+          'min-h-11 flex-1 flex-row items-center rounded-2xl border border-line bg-card py-1 pr-2',
+          isNarrow ? 'pl-3' : 'pl-20',
+        )}
       >
-        {!isNarrow && <PairTiles pair={pair} size={32} />}
         <UiText
           variant={isNarrow || name.length > LONG_NAME_LENGTH ? 'barLabel' : 'strong'}
-          className="flex-1 pl-2"
+          className="flex-1"
         >
           {name}
         </UiText>
         <Icon icon={ChevronDown} />
       </Tappable>
+      {/* Laid over the button, so that these letters are no part of its name. */}
+      {!isNarrow && (
+        <View className="pointer-events-none absolute left-1.5">
+          <PairTiles pair={pair} size={32} />
+        </View>
+      )}
       <IconButton
         icon={Settings}
         label={t('settings.title')}

@@ -26,11 +26,7 @@ export function CardFront({ pair, row, face, isSecondLook, onTurn }: CardFrontPr
   );
 
   return (
-    <Tappable
-      aria-label={t('review.front', names)}
-      onPress={onTurn}
-      className={clsx(PANEL_CLASSES, 'flex-1 items-center p-4')}
-    >
+    <View className={clsx(PANEL_CLASSES, 'flex-1 items-center p-4')}>
       {isSecondLook && <Pill label={t('review.secondLook')} />}
       {/* Hidden from screen readers, which would say the answer by reading the letter. */}
       <View aria-hidden className="flex-1 justify-center">
@@ -46,6 +42,11 @@ export function CardFront({ pair, row, face, isSecondLook, onTurn }: CardFrontPr
       <UiText variant="caption" tone="muted" className="mb-2 text-center">
         {prompt}
       </UiText>
-    </Tappable>
+      <Tappable
+        aria-label={t('review.front', names)}
+        className="absolute inset-0 rounded-card"
+        onPress={onTurn}
+      />
+    </View>
   );
 }

@@ -2,7 +2,7 @@ import { scriptOf, type ScriptId } from 'lipijodi-content';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { SpeakerButton } from '@/components/speaker';
 import { RowDivider } from '@/components/ui/option-row';
@@ -23,6 +23,8 @@ const DAILY_PRESETS = [0, 10, 20, 30, 40, 50].map((value) => ({
   label: String(value),
   spokenLabel: t('settings.presetLabel', { count: value }),
 }));
+
+const SAMPLE_HINT = t(Platform.OS === 'ios' ? 'settings.sampleIos' : 'settings.sample');
 
 interface PracticeSettingsProps {
   script: ScriptId;
@@ -67,7 +69,7 @@ export function PracticeSettings({ script }: PracticeSettingsProps): ReactNode {
       />
       <View className="flex-row items-center justify-between gap-3">
         <UiText variant="caption" tone="muted" className="shrink">
-          {t(speak ? 'settings.sample' : 'speech.noVoice')}
+          {speak ? SAMPLE_HINT : t('speech.noVoice')}
         </UiText>
         <SpeakerButton script={script} text={sample} label={t('settings.sample')} />
       </View>
