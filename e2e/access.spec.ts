@@ -4,19 +4,19 @@ import axe from 'axe-core';
 import { expect, test } from './support/test';
 import { type Look, TOURS } from './support/tours';
 
-const LONGEST_ANIMATION_MS = 500;
+const FEW_FRAMES_MS = 50;
 
 const SIZES = [
   { name: 'at 320 × 568', viewport: { width: 320, height: 568 }, fontPx: 16 },
   { name: 'with 200% text', viewport: { width: 360, height: 800 }, fontPx: 32 },
 ];
 
-/** Runs a check as a named step, once the letters are drawn and nothing moves. */
+/** Runs a check as a named step, once the fonts have come and the letters are drawn. */
 function whenSettled(page: Page, check: Look): Look {
   return (state, mainAction) =>
     test.step(state, async () => {
       await expect(mainAction).toBeVisible();
-      await page.clock.runFor(LONGEST_ANIMATION_MS);
+      await page.clock.runFor(FEW_FRAMES_MS);
       await page.waitForFunction(() =>
         [...document.querySelectorAll('[lang]')].every(
           (text) => getComputedStyle(text).opacity !== '0',
@@ -58,6 +58,9 @@ function overflowingWords() {
   }
   return found;
 }
+
+// So that no check catches a card or a toast halfway through its animation.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(`axe finds nothing serious in the ${colorScheme} theme`, () => {
