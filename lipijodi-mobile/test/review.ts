@@ -1,10 +1,10 @@
-import { within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { button, type Element, tap } from './controls';
 
 /** The letter being asked, which is drawn but kept from screen readers. */
 export function cardFront(): Element {
-  return within(button(/Turn it over$/)).getByTestId('card-front', { includeHiddenElements: true });
+  return screen.getByTestId('card-front', { includeHiddenElements: true });
 }
 
 /** Turns over one card for each answer, and gives it. */

@@ -3,7 +3,6 @@ import { format } from 'node:util';
 // It mocks gestures and Reanimated, so it must load before any test's own imports.
 import 'expo-router/testing-library';
 
-jest.mock('@/global.css', () => ({}));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // Reanimated's own mock leaves out this hook, which toasts call.
 jest.mock('react-native-reanimated/mock', () => ({

@@ -61,13 +61,14 @@ test('only a return to the front counts as the foreground, until unsubscribed', 
   expect(results[0]?.value.remove).toHaveBeenCalled();
 });
 
-test('only a connection counts as coming online, until unsubscribed', () => {
+test('coming online counts once however often it is repeated, until unsubscribed', () => {
   const listener = jest.fn();
   const unsubscribe = device.onOnline(listener);
   const { lastCall, results } = jest.mocked(addNetworkStateListener).mock;
   const [emit] = lastCall!;
   emit({ isConnected: false, isInternetReachable: false });
   expect(listener).not.toHaveBeenCalled();
+  emit({ isConnected: true, isInternetReachable: true });
   emit({ isConnected: true, isInternetReachable: true });
   expect(listener).toHaveBeenCalledTimes(1);
   unsubscribe();

@@ -3,12 +3,14 @@ import * as ExpoSpeech from 'expo-speech';
 import { createDeviceSpeech } from '@/lib/device-speech';
 
 // As in expo-speech: `speak` returns nothing and queues, and `stop` empties the queue a moment later.
-const mockQueue: (ExpoSpeech.SpeechOptions & { text: string })[] = [];
+const mockQueue: { text: string; onStart?: () => void; onError?: (error: Error) => void }[] = [];
 jest.mock('expo-speech', () => ({
   speak: jest.fn((text, options) => void mockQueue.push({ text, ...options })),
   stop: jest.fn(() => Promise.resolve().then(() => void mockQueue.splice(0))),
   getAvailableVoicesAsync: jest.fn(),
 }));
+
+jest.useFakeTimers();
 
 const voice = { id: 'kn-in-x-knf-local', locale: 'kn-IN', needsNetwork: false };
 const speech = createDeviceSpeech();
@@ -16,7 +18,7 @@ const speech = createDeviceSpeech();
 async function say(text: string) {
   const onError = jest.fn();
   speech.speak({ text, voice, rate: 0.8, onError });
-  await new Promise((resolve) => setTimeout(resolve));
+  await jest.advanceTimersByTimeAsync(0);
   return { onError, queued: mockQueue.at(-1) };
 }
 
@@ -45,6 +47,19 @@ test('reports an error from the engine', async () => {
 test('reports an engine that cannot be stopped', async () => {
   jest.mocked(ExpoSpeech.stop).mockRejectedValueOnce(new Error());
   expect((await say('ಮ')).onError).toHaveBeenCalledTimes(1);
+});
+
+test('reports speech that never starts, for which expo-speech calls nothing', async () => {
+  const { onError } = await say('ಮ');
+  jest.runAllTimers();
+  expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test('does not report speech that has started, however long it takes', async () => {
+  const { onError, queued } = await say('ಮ');
+  queued!.onStart!();
+  jest.runAllTimers();
+  expect(onError).not.toHaveBeenCalled();
 });
 
 test('does not report the error that a browser gives for being cut off', async () => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { Href } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { DeviceEventEmitter, Dimensions, Modal, Platform } from 'react-native';
 
 import { sampleLearner } from '../../../dev/sample-learner';
@@ -13,10 +13,11 @@ test('an unknown route leads Home at launch', async () => {
   expect(heading('Today')).toBeOnTheScreen();
 });
 
-test('an unknown route leads Home while the app is open', async () => {
+test('an unknown route returns to a Home that is open, and does not stack another', async () => {
   await open('/courses');
   await followLink('/no/such/screen' as Href);
   expect(heading('Today')).toBeOnTheScreen();
+  expect(router.canGoBack()).toBe(false);
 });
 
 test('two weeks in, every screen opens on a small phone with large text', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { comparison, scriptDifferences } from 'lipijodi-content';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import { open } from '../../../test/app';
 import { button, heading, tap, textOf } from '../../../test/controls';
@@ -8,7 +8,7 @@ import { button, heading, tap, textOf } from '../../../test/controls';
 const INTRO = 'How Kannada differs from Tamil';
 const GROUP_TOPS_PX = { Vowels: 0, 'Vowel signs': 400, Consonants: 800, Marks: 1700 };
 
-const chip = (name: string) => screen.getByRole('tab', { name });
+const chip = (name: string) => screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
 
 function layOut() {
   fireEvent(button(INTRO), 'layout', { nativeEvent: { layout: { y: 0, height: 200 } } });
@@ -41,7 +41,7 @@ test('opens out the lines on how the script differs from the learner’s own', a
 
 test('a cell opens its letter', async () => {
   await open('/chart');
-  await tap(button('ಖ, kha, closest match க'));
+  await tap(button('ಖ, kha, க: closest match'));
   expect(screen.getByTestId('letter-glyph')).toHaveTextContent('ಖ');
 });
 

@@ -12,6 +12,7 @@ test('a new course has ten new letters, and no next card or word to show', async
   await open('/');
   expect(counts()).toBe('0 due, 10 new');
   expect(screen.getByText('About 2 minutes')).toBeOnTheScreen();
+  expect(heading('Up next')).toBeOnTheScreen();
   expect(screen.queryByText(/All caught up|You can read this now/)).not.toBeOnTheScreen();
 });
 

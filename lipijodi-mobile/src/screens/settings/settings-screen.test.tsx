@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { OUTBOX_KEY } from '@/store/keys';
 
 import appConfig from '../../../app.json';
-import { followLink, launch, open, settle, WRITE_FAILED } from '../../../test/app';
+import { announcements, followLink, launch, open, settle, WRITE_FAILED } from '../../../test/app';
 import { button, doubleTap, heading, radio, statsSwitch, tap } from '../../../test/controls';
 import { cardsFor, deviceOf, stored } from '../../../test/learner';
 import { answerCards } from '../../../test/review';
@@ -161,3 +162,21 @@ describe('Delete my usage data', () => {
     expect(screen.queryByText('Request pending')).not.toBeOnTheScreen();
   });
 });
+
+if (Platform.OS === 'ios') {
+  describe('VoiceOver', () => {
+    test('is told new values and toasts, as it reads no live region', async () => {
+      await open('/settings');
+      await tap(button('Increase new cards per day'));
+      await confirm('Reset progress', 'Reset');
+      expect(announcements()).toEqual(['11', 'Progress is reset.']);
+    });
+
+    test('closes a dialog with its escape gesture', async () => {
+      await open('/settings');
+      await tap(button('Reset progress'));
+      fireEvent(button('Reset'), 'accessibilityEscape');
+      expect(screen.queryByText('Reset Tamil → Kannada?')).not.toBeOnTheScreen();
+    });
+  });
+}
