@@ -1,7 +1,21 @@
 const path = require('node:path');
+const { parseArgs } = require('node:util');
 
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+
+// Expo takes these switches only from the environment. Set here, every way of building has them.
+
+// The app has no native tabs, whose icon font would add 1 MB to Android.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD ??= '1';
+
+// Tree shaking is experimental, so it is kept to the web export, which the browser tests run.
+const platformOption = { type: 'string', short: 'p', multiple: true };
+const { platform } = parseArgs({ options: { platform: platformOption }, strict: false }).values;
+if (platform?.every((name) => name === 'web')) {
+  process.env.EXPO_UNSTABLE_TREE_SHAKING ??= '1';
+  process.env.EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH ??= process.env.EXPO_UNSTABLE_TREE_SHAKING;
+}
 
 /** The app and the demo are two Expo projects that bundle the same source. */
 module.exports = (projectRoot) => {
