@@ -11,7 +11,7 @@ interface Point {
 }
 
 /** Goes down at one point, passes through any others, and lifts. */
-export type Stroke = (page: Page, start: Point, path?: Point[]) => Promise<void>;
+type Stroke = (page: Page, start: Point, path?: Point[]) => Promise<void>;
 
 const mouse: Stroke = async (page, start, path = []) => {
   await page.mouse.move(start.x, start.y);
@@ -29,16 +29,17 @@ const finger: Stroke = async (page, start, path = []) => {
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 };
 
-async function centreOf(target: Locator): Promise<Point> {
+/** A little off centre, because the middle of Show answer is the gap between two grades. */
+async function pointOn(target: Locator): Promise<Point> {
   // Waits until it has stopped moving.
   await target.click({ trial: true });
   const { x, y, width, height } = (await target.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
+  return { x: x + width * 0.6, y: y + height / 2 };
 }
 
 function gesturesOf(stroke: Stroke) {
   async function drag(target: Locator, by: Point) {
-    const start = await centreOf(target);
+    const start = await pointOn(target);
     const path = Array.from({ length: DRAG_STEPS }, (_, step) => ({
       x: start.x + (by.x * (step + 1)) / DRAG_STEPS,
       y: start.y + (by.y * (step + 1)) / DRAG_STEPS,
@@ -49,7 +50,7 @@ function gesturesOf(stroke: Stroke) {
   /** Leaves the page's clock stopped, which makes the gap the same on the slowest machine. */
   async function doubleTap(target: Locator) {
     const page = target.page();
-    const point = await centreOf(target);
+    const point = await pointOn(target);
     await page.clock.pauseAt(NOW);
     await page.clock.fastForward('00:01');
     await stroke(page, point);
