@@ -1,9 +1,15 @@
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 
 import { goHome } from '@/lib/navigation';
 
-/** Unlike `Redirect`, it goes back to a Home that is already open and does not stack another. */
+// From outside the main stack, going Home would push a second one; so step back into it first.
+function leave(): void {
+  if (router.canGoBack()) router.back();
+  goHome();
+}
+
+/** Unlike `Redirect`, it returns to a Home that is already open. */
 export function ReturnHome(): null {
-  useFocusEffect(goHome);
+  useFocusEffect(leave);
   return null;
 }
