@@ -12,7 +12,7 @@ import { createFakeServices } from './stand-ins/fake-services';
 const GRADE_ODDS: Record<Grade, number> = { again: 12, hard: 8, good: 60, easy: 20 };
 
 /** Grades all of today's cards, forgetting some, as a person would. */
-export async function studyOneDay(
+async function studyOneDay(
   stores: Stores,
   course: Course,
   { now, random }: Services,
