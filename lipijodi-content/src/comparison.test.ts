@@ -42,6 +42,26 @@ describe('comparison', () => {
     },
   );
 
+  it.each(SCRIPT_IDS.filter((script) => script !== 'guru'))(
+    'marks the %s virama as approximate for Gurmukhi readers',
+    (target) => {
+      expect(rowOf('guru', target, 'virama')).toMatchObject({
+        exact: false,
+        note: expect.stringContaining('unmarked'),
+      });
+    },
+  );
+
+  it.each(allPairs())(
+    'gives each exact row of $known → $target a distinct known face',
+    ({ known, target }) => {
+      const knownTexts = comparison(known, target)
+        .filter((row) => row.exact)
+        .map((row) => row.face.knownText);
+      expect(knownTexts).toEqual([...new Set(knownTexts)]);
+    },
+  );
+
   it('builds each row once', () => {
     expect(comparison('deva', 'taml')).toBe(comparison('deva', 'taml'));
     expect(comparison('deva', 'taml')[0]).toBe(rowOf('deva', 'taml', 'a'));

@@ -1,18 +1,19 @@
 import { faceOf } from './faces';
 import { falseFriendsOf } from './false-friends';
-import { glyphsOf, hasLetter, spellingIn, textIn } from './glyphs';
+import { glyphIn, glyphsOf, hasLetter, spellingIn, textIn } from './glyphs';
 import { labelOf } from './labels';
 import { letterOf, lookAlikesOf } from './letters';
 import { memoize } from './memoize';
 import { noteFor } from './notes';
 import { needsCarrier, phonemeOf } from './phonemes';
-import type { ComparisonRow, PhonemeId, ScriptId } from './types';
+import type { ComparisonRow, LetterFace, PhonemeId, ScriptId } from './types';
 
 /** Throws if the target script has no such letter. */
 export const rowOf = memoize(
   (known: ScriptId, target: ScriptId, phonemeId: PhonemeId): ComparisonRow => {
     const { glyph } = letterOf(target, phonemeId);
-    const exact = hasLetter(known, phonemeId);
+    const face = faceOf(known, target, phonemeId);
+    const exact = isExactMatch(known, phonemeId, face);
     return {
       phonemeId,
       category: phonemeOf(phonemeId).category,
@@ -24,7 +25,7 @@ export const rowOf = memoize(
       note: noteFor({ known, target }, phonemeId),
       lookAlikes: lookAlikesOf(target, phonemeId),
       falseFriends: falseFriendsOf(known, target, glyph),
-      face: faceOf(known, target, phonemeId),
+      face,
     };
   },
 );
@@ -33,6 +34,12 @@ export const rowOf = memoize(
 export const comparison = memoize((known: ScriptId, target: ScriptId): readonly ComparisonRow[] =>
   [...glyphsOf(target).keys()].map((id) => rowOf(known, target, id)),
 );
+
+function isExactMatch(known: ScriptId, phonemeId: PhonemeId, face: LetterFace): boolean {
+  // Gurmukhi omits a final virama, so its ਕ equals क and only approximates क्.
+  if (phonemeId === 'virama') return face.knownText.includes(glyphIn(known, 'virama'));
+  return hasLetter(known, phonemeId);
+}
 
 /** What a sign that is spelled with nothing amounts to. */
 const BUILT_IN_VOWEL = 'a';
