@@ -89,6 +89,11 @@ describe('the content check', () => {
     ['is not in NFC', 'wordsOf taml', setFirst({ text: 'கொடி'.normalize('NFD') })],
     ['deva → taml: fewer than 2 differences', 'scriptDifferences deva taml', ([line]) => [line]],
     ['deva → taml: டி: nothing is written', 'joinedForms deva taml', setFirst({ knownText: '' })],
+    [
+      'டி: the label "ninechars" must have 1 to 8',
+      'joinedForms deva taml',
+      setFirst({ label: 'ninechars' }),
+    ],
   ])('reports "%s"', (gap, call, spoil) => {
     expect(findGaps(spoiled(call, spoil))).toContainEqual(expect.stringContaining(gap));
   });

@@ -3,6 +3,8 @@ import { gapsIn, named, type Content } from './content';
 import { checkSentence, checkSpelling } from './text';
 
 const MIN_DIFFERENCES = 2;
+/** The capacity of a Letter Detail tile. */
+const MAX_LABEL_LENGTH = 8;
 
 export function* checkRows(content: Content, known: ScriptId, target: ScriptId): Iterable<string> {
   const labels = new Set<string>();
@@ -40,7 +42,12 @@ export function* checkJoinedForms(
 ): Iterable<string> {
   const forms = content.joinedForms(known, target);
   if (forms.length === 0) yield 'no joined forms';
-  for (const form of forms) yield* gapsIn(form.text, () => checkBothSides(form, known, target));
+  for (const form of forms) {
+    yield* gapsIn(form.text, () => checkBothSides(form, known, target));
+    if (form.label === '' || form.label.length > MAX_LABEL_LENGTH) {
+      yield `${form.text}: the label "${form.label}" must have 1 to ${MAX_LABEL_LENGTH} characters`;
+    }
+  }
 }
 
 function* checkBothSides(spelling: Spelling, known: ScriptId, target: ScriptId): Iterable<string> {

@@ -6,13 +6,16 @@ const find = (known, target, text) => joinedForms(known, target).find((form) => 
 
 describe('joinedForms', () => {
   it.each([
-    ['deva', 'taml', 'கு', 'syllable', 'कु', 'ku'],
-    ['taml', 'knda', 'ಸ್ತ್ರ', 'conjunct', 'ஸ்த்ர', 'stra'],
-    ['knda', 'deva', 'ज्ञ', 'conjunct', 'ಜ್ಞ', 'gya'],
-    ['guru', 'knda', 'ಕ್ಕ', 'conjunct', '◌ੱਕ', 'kka'],
-    ['guru', 'knda', 'ಪ್ರ', 'conjunct', 'ਪ੍ਰ', 'pra'],
-  ])('spells for a %s reader %s %s', (known, target, text, kind, knownText, label) => {
-    expect(find(known, target, text)).toMatchObject({ kind, knownText, label });
+    ['deva', 'taml', 'கு', 'कु', 'ku'],
+    ['taml', 'knda', 'ಸ್ತ್ರ', 'ஸ்த்ர', 'stra'],
+    ['knda', 'deva', 'ज्ञ', 'ಜ್ಞ', 'gya'],
+    ['guru', 'knda', 'ಕ್ಕ', '◌ੱਕ', 'kka'],
+    ['guru', 'knda', 'ಪ್ರ', 'ਪ੍ਰ', 'pra'],
+    ['deva', 'mlym', 'റ്റ', 'र्र', 'ṯṯa'],
+    ['deva', 'beng', 'হ্ম', 'ह्म', 'mha'],
+    ['deva', 'gujr', 'હૃ', 'हृ', 'hru'],
+  ])('spells for a %s reader %s %s', (known, target, text, knownText, label) => {
+    expect(find(known, target, text)).toMatchObject({ knownText, label });
   });
 
   it('lists the letters that a form is made of', () => {

@@ -7,25 +7,19 @@ import { startsWithCombiningSign } from './transliteration/characters';
 import { readerOf } from './transliteration/read-word';
 import type { JoinedForm, ScriptId } from './types';
 
-const KINDS = ['syllable', 'conjunct'] as const;
-const FORMS: Record<ScriptId, Partial<Record<JoinedForm['kind'], string>>> = forms;
-
 /** The target's shapes that cannot be guessed, each beside its spelling in the known script. */
 export const joinedForms = memoize((known: ScriptId, target: ScriptId): readonly JoinedForm[] =>
-  KINDS.flatMap((kind) =>
-    (FORMS[target][kind]?.split(' ') ?? []).map((entry) => {
-      // A form that is not said as its parts are gives its own label: ज्ञ=gya.
-      const [text = '', ownLabel] = entry.split('=');
-      const { rows } = readerOf(target)(text);
-      return {
-        kind,
-        text,
-        knownText: knownTextOf(text, known, target),
-        label: ownLabel ?? soundOf(target, rows),
-        phonemeIds: rows,
-      };
-    }),
-  ),
+  forms[target].split(' ').map((entry) => {
+    // A form that is not said as its parts are gives its own label: ज्ञ=gya.
+    const [text = '', ownLabel] = entry.split('=');
+    const { rows } = readerOf(target)(text);
+    return {
+      text,
+      knownText: knownTextOf(text, known, target),
+      label: ownLabel ?? soundOf(target, rows),
+      phonemeIds: rows,
+    };
+  }),
 );
 
 function knownTextOf(text: string, known: ScriptId, target: ScriptId): string {

@@ -3,7 +3,7 @@ import markNotes from '../data/notes/marks.json';
 import vowelNotes from '../data/notes/vowels.json';
 import { memoize } from './memoize';
 import type { Pair } from './pairs';
-import { allPhonemes, phonemeOf } from './phonemes';
+import { getConsonantClass } from './transliteration/letter-kinds';
 import type { PhonemeId } from './types';
 import { fillSlots, isFor, type Audience } from './wording';
 
@@ -41,16 +41,6 @@ export function noteFor(pair: Pair, phonemeId: PhonemeId): string | null {
   if (!rule) return null;
   const example = rule.example?.[phonemeId] ?? rule.example?.[pair.known];
   const sentence = example ? rule.note.replace('{example}', example) : rule.note;
-  return fillSlots(sentence, pair, { this: phonemeId, ...classmatesOf(phonemeId) });
-}
-
-const CLASS_SIZE = 5;
-
-/** From ka to ma the chart runs in classes of five, such as ka kha ga gha nga. */
-function classmatesOf(phonemeId: PhonemeId): { hard?: PhonemeId; soft?: PhonemeId } {
-  const { order } = phonemeOf(phonemeId);
-  const sinceKa = order - phonemeOf('ka').order;
-  if (sinceKa < 0 || order > phonemeOf('ma').order) return {};
-  const first = order - (sinceKa % CLASS_SIZE);
-  return { hard: allPhonemes()[first]?.id, soft: allPhonemes()[first + 2]?.id };
+  const [hard, , soft] = getConsonantClass(phonemeId);
+  return fillSlots(sentence, pair, { this: phonemeId, hard, soft });
 }

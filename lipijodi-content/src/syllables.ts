@@ -1,6 +1,5 @@
 import rareSyllables from '../data/rare-syllables.json';
 import { textIn } from './glyphs';
-import { soundOf } from './labels';
 import { phonemeIdsOf } from './letters';
 import { memoize } from './memoize';
 import { endsDeadConsonant } from './transliteration/letter-kinds';
@@ -66,7 +65,6 @@ function placesOf(script: ScriptId, consonant: PhonemeId): Places {
 export const syllablesOf = memoize((script: ScriptId): readonly Syllable[] => {
   const syllable = (phonemeIds: PhonemeId[], places: Places): Syllable => ({
     text: textIn(script, phonemeIds),
-    label: soundOf(script, phonemeIds),
     phonemeIds,
     ...places,
   });

@@ -77,7 +77,6 @@ export interface ComparisonRow {
 /** A syllable that the language really writes. */
 export interface Syllable {
   text: string;
-  label: string;
   phonemeIds: readonly PhonemeId[];
   /** Where it may stand in a string of syllables. All false: it is only practised alone. */
   first: boolean;
@@ -87,7 +86,7 @@ export interface Syllable {
 
 /** A joined form or irregular syllable, whose shape cannot be guessed from its parts. */
 export interface JoinedForm extends Spelling {
-  kind: 'conjunct' | 'syllable';
+  /** Its sound, in at most 8 characters so that it fits a tile. */
   label: string;
   phonemeIds: readonly PhonemeId[];
 }

@@ -64,8 +64,13 @@ const CLASSES: readonly (readonly Neighbour[])[] = [
   ['pa', 'pha', 'ba', 'bha', 'ma'],
 ];
 
+/** The class that contains `id`, or an empty array if `id` is not in the range ka to ma. */
+export function getConsonantClass(id: Neighbour): readonly Neighbour[] {
+  return CLASSES.find((members) => members.includes(id)) ?? [];
+}
+
 export function classNasalOf(id: Neighbour): Neighbour {
-  return CLASSES.find((members) => members.includes(id))?.[4];
+  return getConsonantClass(id)[4];
 }
 
 /** What comes first when a consonant is doubled: itself (kk), or its plain partner (kkh). */
