@@ -6,33 +6,37 @@ export interface MemoryStorage extends KeyValueStorage {
   writesLeft: number;
   /** How many writes fail after those, before the disk works again. */
   failuresLeft: number;
+  /** Discards the state that a storage library holds in memory. */
+  restartProcess: () => void;
+}
+
+/** Counts one disk write against `writesLeft`, and throws if that write must fail. */
+export function consumeWrite(storage: MemoryStorage): void {
+  if (storage.writesLeft <= 0 && storage.failuresLeft > 0) {
+    storage.failuresLeft -= 1;
+    throw new Error('The disk is full.');
+  }
+  storage.writesLeft -= 1;
 }
 
 export function createMemoryStorage(initial: Record<string, string> = {}): MemoryStorage {
   const values = new Map(Object.entries(initial));
 
-  function spendWrite(): void {
-    if (storage.writesLeft <= 0 && storage.failuresLeft > 0) {
-      storage.failuresLeft -= 1;
-      throw new Error('The disk is full.');
-    }
-    storage.writesLeft -= 1;
-  }
-
   const storage: MemoryStorage = {
     values,
     writesLeft: Infinity,
     failuresLeft: Infinity,
+    restartProcess: () => {},
     getItem: async (key) => values.get(key) ?? null,
     getAllKeys: async () => [...values.keys()],
     setItem: async (key, value) => {
-      spendWrite();
+      consumeWrite(storage);
       values.set(key, value);
     },
     // One key at a time, because only Android removes several at once.
     multiRemove: async (keys) => {
       for (const key of keys) {
-        spendWrite();
+        consumeWrite(storage);
         values.delete(key);
       }
     },

@@ -54,6 +54,7 @@ export async function launch(device = createFakeServices()) {
     /** The next launch, or a second tab: new stores on the same storage. */
     launchAgain() {
       device.storage.writesLeft = Infinity;
+      device.storage.restartProcess();
       return launch(device);
     },
   };

@@ -1,14 +1,12 @@
 import type { Answer } from '@/learning/answer';
 import { applyReceipt, type Deck, type Receipt, receiptFor, revertReceipt } from '@/learning/deck';
-import { type Course, DeckSchema, type StoredDeck } from '@/store/format';
+import { BLANK_DECK, type Course, DeckSchema, type StoredDeck } from '@/store/format';
 import { deckKey } from '@/store/keys';
 import { clearStalePages } from '@/store/leftovers';
 import { pagesInUse, sealOldRows } from '@/store/log-pages';
 import { hasCourse } from '@/store/profile';
 import type { ProfileStore } from '@/store/profile-store';
 import { createSavedStore, type Disk, type SavedStore } from '@/store/saved-store';
-
-const BLANK_DECK: StoredDeck = { cards: {}, log: [], sealedPages: 0, resetAt: null };
 
 /** One course's cards and log. */
 export interface DeckStore extends SavedStore<StoredDeck> {
@@ -27,11 +25,12 @@ export function createDeckStore(
   course: Course,
   now: () => number,
 ): DeckStore {
-  const saved = createSavedStore(disk, deckKey(course), DeckSchema, BLANK_DECK);
+  const isListed = (): boolean => hasCourse(profile.getState().value, course.id);
+  const saved = createSavedStore(disk, deckKey(course), DeckSchema, BLANK_DECK, isListed);
 
   // A screen left open on a deleted course must not write its cards back.
   function assertListed(): void {
-    if (!hasCourse(profile.getState().value, course.id)) throw new Error('The course is deleted.');
+    if (!isListed()) throw new Error('The course is deleted.');
   }
 
   async function answer(answers: readonly Answer[], replacing?: Receipt): Promise<Receipt> {

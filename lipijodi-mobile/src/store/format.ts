@@ -95,3 +95,6 @@ export type Settings = v.InferOutput<typeof SettingsSchema>;
 export type Profile = v.InferOutput<typeof ProfileSchema>;
 export type StoredDeck = v.InferOutput<typeof DeckSchema>;
 export type StoredOutbox = v.InferOutput<typeof OutboxSchema>;
+
+export const BLANK_DECK: StoredDeck = { cards: {}, log: [], sealedPages: 0, resetAt: null };
+export const EMPTY_OUTBOX: StoredOutbox = { installId: null, events: [] };

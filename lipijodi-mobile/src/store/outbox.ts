@@ -3,7 +3,7 @@ import { MAX_BATCH_EVENTS } from 'lipijodi-backend/contract';
 import type { StatsClient } from '@/api/stats-client';
 import type { UsageEvent } from '@/api/usage-events';
 import type { Services } from '@/lib/services';
-import { OutboxSchema, type Profile, type StoredOutbox } from '@/store/format';
+import { EMPTY_OUTBOX, OutboxSchema, type Profile, type StoredOutbox } from '@/store/format';
 import { OUTBOX_KEY } from '@/store/keys';
 import { withSettings } from '@/store/profile';
 import type { ProfileStore } from '@/store/profile-store';
@@ -11,7 +11,6 @@ import { createSavedStore, type Disk, type Saved, type SavedStore } from '@/stor
 import { takeTurns } from '@/store/turns';
 
 const MAX_QUEUED_EVENTS = 500;
-const EMPTY: StoredOutbox = { installId: null, events: [] };
 
 /** Usage statistics on their way to the server. `record` and `flush` never reject. */
 export interface Outbox extends SavedStore<StoredOutbox> {
@@ -30,7 +29,7 @@ function consentingId({ value: { settings }, fault }: Saved<Profile>): string | 
 
 export function createOutbox(disk: Disk, profile: ProfileStore, services: Services): Outbox {
   const { stats, now, newId } = services;
-  const queue = createSavedStore(disk, OUTBOX_KEY, OutboxSchema, EMPTY);
+  const queue = createSavedStore(disk, OUTBOX_KEY, OutboxSchema, EMPTY_OUTBOX);
   const asOnlySender = takeTurns();
   let consent = new AbortController();
 
@@ -43,7 +42,7 @@ export function createOutbox(disk: Disk, profile: ProfileStore, services: Servic
   /** Drops events recorded under a consent that has ended, even if the app was killed midway. */
   function stillWanted(stored: StoredOutbox): StoredOutbox {
     const isStale = stored.installId !== consentingId(profile.getState());
-    return isStale && stored.events.length > 0 ? EMPTY : stored;
+    return isStale && stored.events.length > 0 ? EMPTY_OUTBOX : stored;
   }
 
   async function enqueue({ name, pair, counts }: UsageEvent): Promise<void> {
@@ -102,7 +101,7 @@ export function createOutbox(disk: Disk, profile: ProfileStore, services: Servic
 
   /** After consent has ended nothing in the queue can be sent, so a failure here is harmless. */
   async function discardQueue(): Promise<void> {
-    await queue.overwrite(() => EMPTY).catch(() => {});
+    await queue.overwrite(() => EMPTY_OUTBOX).catch(() => {});
   }
 
   async function setEnabled(statsEnabled: boolean): Promise<void> {

@@ -1,7 +1,14 @@
 import type { GenericSchema } from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { decode, encode, type Fault, type KeyValueStorage } from '@/lib/versioned-json';
+import {
+  decode,
+  type Decoded,
+  encode,
+  type Fault,
+  type KeyValueStorage,
+} from '@/lib/versioned-json';
+import { createStorageEntry } from '@/store/storage-entry';
 import type { InTurn } from '@/store/turns';
 
 export interface Saved<T> {
@@ -28,31 +35,35 @@ export interface Disk {
   inTurn: InTurn;
 }
 
-/** `blank` stands in for the value until one is stored. */
+/** A missing key reads as `blank`, or as damaged if `isRequired` says that it must exist. */
 export function createSavedStore<T extends object>(
   { storage, inTurn }: Disk,
   key: string,
   schema: GenericSchema<unknown, T>,
   blank: T,
+  isRequired: () => boolean | Promise<boolean> = () => false,
 ): SavedStore<T> {
   const unread: Saved<T> = { value: blank, loaded: false, fault: null };
   const { setState, ...store } = createStore(() => unread);
+  const entry = createStorageEntry(storage, key);
   let shownText: string | null | undefined;
 
+  async function decodeMissingValue(): Promise<Decoded<T>> {
+    return (await isRequired()) ? { fault: 'damaged' } : { value: blank };
+  }
+
   async function read(): Promise<Saved<T>> {
-    const text = await storage.getItem(key);
+    const text = await entry.readText();
     if (text !== shownText || store.getState().fault) {
+      const decoded = text === null ? await decodeMissingValue() : decode(text, schema);
       shownText = text;
-      const decoded = text === null ? { value: blank } : decode(text, schema);
       setState({ loaded: true, fault: null, ...decoded });
     }
     return store.getState();
   }
 
   async function write(value: T): Promise<T> {
-    const text = encode(value);
-    await storage.setItem(key, text);
-    shownText = text;
+    shownText = await entry.writeText(encode(value));
     setState({ value, loaded: true, fault: null });
     return value;
   }

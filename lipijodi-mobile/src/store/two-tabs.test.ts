@@ -83,7 +83,7 @@ test('a pair added in both tabs is one course', async () => {
 test('a course deleted in one tab stays deleted, though the other grades it', async () => {
   const course = first.course();
   await first.profile.deleteCourse(course.id);
-  await second.grade('ka');
+  await expect(second.grade('ka')).rejects.toThrow();
   const reopened = await second.launchAgain();
   expect(reopened.courses()).toEqual([]);
   expect(reopened.keysOf(course)).toEqual([]);

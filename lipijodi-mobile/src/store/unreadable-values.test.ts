@@ -88,6 +88,16 @@ describe.each([
   });
 });
 
+test('a missing profile is damaged while a deck exists', async () => {
+  app.storage.values.delete(PROFILE_KEY);
+  expect((await app.launchAgain()).profile.getState().fault).toBe('damaged');
+});
+
+test('a missing deck is damaged while its course is listed', async () => {
+  app.storage.values.delete(deckKey(app.course()));
+  expect((await app.launchAgain()).deck().getState().fault).toBe('damaged');
+});
+
 test('a read that fails is not taken for a fresh install, and trying again recovers', async () => {
   vi.spyOn(app.storage, 'getItem').mockRejectedValueOnce(new Error('Busy'));
   const reopened = await app.launchAgain();
