@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 
 import { createDeviceSpeech } from '@/lib/device-speech';
 import type { Services, Subscribe } from '@/lib/services';
+import { generateBlobUuid, isInsecureWebContext } from '@/web/insecure-context';
 import { onOtherTabWrite } from '@/web/other-tabs';
 
 const onForeground: Subscribe = (listener) => {
@@ -39,7 +40,7 @@ export function createDeviceServices(): Omit<Services, 'stats'> {
     pulse,
     now: () => Date.now(),
     random: Math.random,
-    newId: randomUUID,
+    newId: isInsecureWebContext() ? generateBlobUuid : randomUUID,
     onForeground,
     onOnline,
     onOutsideWrite: onOtherTabWrite,
