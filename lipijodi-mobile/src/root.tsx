@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync, setOptions } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
@@ -11,7 +12,8 @@ const routes = require.context('./app', true, /\.tsx$/);
 
 // The root layout hides the splash as soon as storage has been read.
 void preventAutoHideAsync();
-setOptions({ duration: SPLASH_FADE_MS });
+// Expo Go does not support setOptions, and logs a warning when it is called.
+if (!isRunningInExpoGo()) setOptions({ duration: SPLASH_FADE_MS });
 
 interface RootProps {
   services: Services;
