@@ -87,6 +87,21 @@ describe('the content check', () => {
     ['deva: घर has no English meaning', 'wordsOf deva', setFirst({ text: 'घर', meaning: ' ' })],
     ['deva: "ऩ" in ऩम is not a letter', 'wordsOf deva', setFirst({ text: 'ऩम' })],
     ['is not in NFC', 'wordsOf taml', setFirst({ text: 'கொடி'.normalize('NFD') })],
+    [
+      'taml: தோச has a transcription but is not in the word list',
+      'getTranscriptions taml',
+      () => new Map([['தோச', 'दोस']]),
+    ],
+    [
+      'taml: தோசை: "சை" in दोசை is not a letter',
+      'getTranscriptions taml',
+      () => new Map([['தோசை', 'दोசை']]),
+    ],
+    [
+      'taml: வடை has a transcription that the sound rules already produce',
+      'getTranscriptions taml',
+      () => new Map([['வடை', 'वडै']]),
+    ],
     ['deva → taml: fewer than 2 differences', 'scriptDifferences deva taml', ([line]) => [line]],
     ['deva → taml: டி: nothing is written', 'joinedForms deva taml', setFirst({ knownText: '' })],
     [

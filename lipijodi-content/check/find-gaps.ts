@@ -3,13 +3,14 @@ import { allPairs } from '../src/pairs';
 import { checkAlphabet, checkLookAlikes, checkTeachingOrder } from './alphabet';
 import { gapsIn, type Content, type PairCheck, type ScriptCheck } from './content';
 import { checkDifferences, checkJoinedForms, checkRows } from './pair';
-import { checkExamples, checkWordCounts, checkWordEntries } from './words';
+import { checkExamples, checkTranscriptions, checkWordCounts, checkWordEntries } from './words';
 
 const SCRIPT_CHECKS: readonly ScriptCheck[] = [
   checkAlphabet,
   checkLookAlikes,
   checkTeachingOrder,
   checkWordEntries,
+  checkTranscriptions,
   checkWordCounts,
   checkExamples,
 ];

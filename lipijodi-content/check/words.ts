@@ -1,5 +1,5 @@
-import type { PhonemeId, ScriptId } from '../src';
-import { named, type Content } from './content';
+import { SCRIPT_IDS, type PhonemeId, type ScriptId } from '../src';
+import { gapsIn, named, type Content } from './content';
 import { checkSpelling } from './text';
 
 const MIN_WORDS = 200;
@@ -21,6 +21,24 @@ export function* checkWordEntries(content: Content, script: ScriptId): Iterable<
   for (const { text, meaning } of content.wordsOf(script)) {
     yield* checkSpelling(text, script);
     if (!/[a-z]/i.test(meaning)) yield `${text} has no English meaning`;
+  }
+}
+
+/** Devanagari's letters for the south's short e and o, ழ, ற and ன. Only transcriptions use them. */
+const EXTENDED_DEVANAGARI = /ऎ|ऒ|\u0946|\u094A|\u0934|\u0931|\u0929/g;
+
+export function* checkTranscriptions(content: Content, script: ScriptId): Iterable<string> {
+  const wordTexts = new Set(content.wordsOf(script).map(({ text }) => text));
+  const readerScripts = SCRIPT_IDS.filter((id) => id !== script);
+  for (const [text, transcription] of content.getTranscriptions(script)) {
+    if (!wordTexts.has(text)) yield `${text} has a transcription but is not in the word list`;
+    yield* gapsIn(text, () =>
+      checkSpelling(transcription.replace(EXTENDED_DEVANAGARI, ''), 'deva'),
+    );
+    const isRedundant = readerScripts.every(
+      (to) => content.pronounceWord(text, script, to) === content.soundsLike(text, script, to),
+    );
+    if (isRedundant) yield `${text} has a transcription that the sound rules already produce`;
   }
 }
 

@@ -3,6 +3,7 @@ export { scriptDifferences } from './differences';
 export { carriersOf, faceOf } from './faces';
 export { joinedForms } from './joined-forms';
 export { lettersOf, teachingOrder } from './letters';
+export { getTranscriptions, pronounceWord } from './pronunciations';
 export { scriptRuns } from './script-runs';
 export { scriptOf } from './scripts';
 export { syllablesOf } from './syllables';

@@ -1,3 +1,3 @@
 export { pairSyllables } from './pair-syllables';
 export { spell } from './spell';
-export { soundsLike, transliterate } from './transliterate';
+export { convertTranscription, soundsLike, transliterate } from './transliterate';

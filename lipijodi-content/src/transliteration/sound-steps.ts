@@ -1,25 +1,39 @@
 import type { PhonemeId, ScriptId } from '../types';
+import { spellOutTippi } from './gurmukhi-steps';
 import {
   carriesVowel,
   classNasalOf,
   deadBefore,
   endsDeadConsonant,
   followsVowel,
+  getConsonantClass,
   isConsonant,
   isNorthern,
   oneOf,
 } from './letter-kinds';
-import { become, hasRun, swapRuns, type Edit, type Rows, type Step } from './rewrite';
+import { become, DROP, hasRun, swapRuns, type Edit, type Rows, type Step } from './rewrite';
 
-/** S1 to S6, in order: the steps that respell a word as it is said. */
+/** S1 to S9: the steps that respell a word as it is said. */
 export function soundSteps(from: ScriptId, to: ScriptId): Step[] {
   const steps: Step[] = [];
   if (from === 'taml') steps.push(voiceTamilStop, sayTamilCluster);
-  if (from === 'mlym') steps.push(sayMalayalamNt, sayMalayalamTt, sayFaintU);
+  if (from === 'mlym') steps.push(voiceMalayalamTta, sayMalayalamNt, sayMalayalamTt, sayFaintU);
   if (from === 'beng') steps.push(sayBengaliJ, sayBengaliV);
-  if (from === 'beng' && to === 'taml') steps.push(sayBengaliNg);
-  if (isNorthern(from) && !isNorthern(to)) steps.push(silenceFinalA(from));
-  if (from !== 'guru' && to === 'guru') steps.push(sayJoinedNasalAsMark);
+  if (isNorthern(from) && !isNorthern(to)) {
+    if (from === 'beng') steps.push(to === 'taml' ? sayBengaliNg : appendGaToAnusvara);
+    // Tippi doubles only a consonant with a vowel, so it must run before S5 removes that vowel.
+    if (from === 'guru') steps.push(spellOutTippi, deaspiratePunjabiStop);
+    steps.push(silenceFinalA(from));
+  }
+  return from === to ? steps : [...steps, ...getReaderSoundSteps(to)];
+}
+
+/** S6 to S8, which depend only on the reader's script and so apply to transcriptions too. */
+export function getReaderSoundSteps(to: ScriptId): Step[] {
+  const steps: Step[] = [];
+  if (to === 'guru') steps.push(sayJoinedNasalAsMark);
+  if (!isNorthern(to)) steps.push(respellNasalVowel);
+  if (to === 'telu' || to === 'knda') steps.push(createCandraEStep(to));
   return steps;
 }
 
@@ -60,6 +74,14 @@ const sayTamilCluster = swapRuns(
   [['nnna', 'virama', 'rra'], ['na', 'virama', 'da', 'virama', 'ra']],
   [['sa', 'virama', 'ra', 'sign-ii'], ['sha', 'virama', 'ra', 'sign-ii']],
 );
+
+/** S3: ട is ḍ after a vowel or ണ്, as in വീട് (vīḍu). Other stops are voiced only in some words. */
+function voiceMalayalamTta(rows: Rows, index: number): Edit | null {
+  if (rows[index] !== 'tta') return null;
+  const hasVowel = carriesVowel(rows, index) || isFaintU(rows, index + 1);
+  const followsVoicedSound = followsVowel(rows, index) || deadBefore(rows, index) === 'nna';
+  return hasVowel && followsVoicedSound ? become('dda') : null;
+}
 
 /** S3: ന്റ is ṇṭ, also when typed ന്റ്റ. */
 // prettier-ignore
@@ -112,6 +134,12 @@ function sayBengaliV(rows: Rows, at: number): Edit | null {
 /** S4: বাংলা is said bāṅlā. Tamil has no anusvara, and the ம் that stands in is a plain m. */
 const sayBengaliNg = swapRuns([['anusvara'], ['nga', 'virama']]);
 
+/** S4: বাংলা → ಬಾಂಗ್ಲಾ. A southern anusvara is ng only before a consonant of the ka class. */
+function appendGaToAnusvara(rows: Rows, index: number): Edit | null {
+  if (rows[index] !== 'anusvara' || classNasalOf(rows[index + 1]) === 'nga') return null;
+  return become('anusvara', 'ga', 'virama');
+}
+
 /** S5: कमल is said kamal, which the south writes with a virama. */
 function silenceFinalA(from: ScriptId): Step {
   return (rows, at) => {
@@ -146,4 +174,27 @@ function sayJoinedNasalAsMark(rows: Rows, at: number): Edit | null {
   if (rows[at + 1] !== 'virama' || rows[at + 2] === rows[at]) return null;
   const suitsNext = rows[at] === classNasalOf(rows[at + 2]);
   return suitsNext && followsVowel(rows, at) ? { count: 2, rows: ['anusvara'] } : null;
+}
+
+const isSibilant = oneOf('sha', 'ssa', 'sa');
+
+/** S7: गाँव → காவ், झाँसी → ஜான்ஸீ. Except before ka to ma, the south would read the mark as m. */
+function respellNasalVowel(rows: Rows, index: number): Edit | null {
+  if (rows[index] !== 'candrabindu' || classNasalOf(rows[index + 1])) return null;
+  return isSibilant(rows[index + 1]) ? become('nnna', 'virama') : DROP;
+}
+
+/** S8: बॅग → ಬ್ಯಾಗ್. Telugu and Kannada write the vowel of "bat" with ya. */
+function createCandraEStep(to: 'telu' | 'knda'): Step {
+  return swapRuns(
+    [['sign-candra-e'], ['virama', 'ya', 'sign-aa']],
+    [['candra-e'], to === 'telu' ? ['ya', 'sign-aa'] : ['aa', 'virama', 'ya']],
+  );
+}
+
+/** S9: ਘ ਝ ਢ ਧ ਭ mark a tone, not aspiration. ਘਰ is said kar, and ਦੁੱਧ dudd. */
+function deaspiratePunjabiStop(rows: Rows, index: number): Edit | null {
+  const [voiceless, , voiced, voicedAspirate] = getConsonantClass(rows[index]);
+  if (rows[index] !== voicedAspirate) return null;
+  return become(index === 0 ? voiceless! : voiced!);
 }

@@ -5,7 +5,7 @@ import type { ScriptId } from '../types';
 import { isBase } from './letter-kinds';
 import { readerOf, READING_STEPS } from './read-word';
 import { applySteps, type Rows, type TracedWord } from './rewrite';
-import { soundSteps } from './sound-steps';
+import { getReaderSoundSteps, soundSteps } from './sound-steps';
 import { spellingSteps } from './spelling-steps';
 import { digitWriterOf, splitterOf } from './split-text';
 
@@ -19,6 +19,12 @@ export function transliterate(text: string, from: ScriptId, to: ScriptId): strin
 /** The text as it is said. Equal to `transliterate` wherever the letters do not mislead. */
 export function soundsLike(text: string, from: ScriptId, to: ScriptId): string {
   return converterOf(from, to, 'sounds')(text);
+}
+
+/** Writes one word's phonetic transcription, which is in Devanagari, for a reader of `to`. */
+export function convertTranscription(transcription: string, to: ScriptId): string {
+  const word = applySteps(readerOf('deva')(transcription), getReaderSoundSteps(to));
+  return writerOf(to)(respellerOf('deva', to, 'letters')(word).rows);
 }
 
 type Converter = (text: string) => string;
