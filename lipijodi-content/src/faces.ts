@@ -31,11 +31,20 @@ function counterpartIn(script: ScriptId, rows: Rows): Rows {
   return script === 'guru' ? respell(letters, [chooseTippi, dropUnwrittenVirama]) : letters;
 }
 
+/** What each script writes directly after a consonant for `sign`. It is the same for all consonants. */
+const getCounterpartSigns = memoize(
+  (sign: PhonemeId): ReadonlyMap<ScriptId, PhonemeId | undefined> =>
+    new Map(SCRIPT_IDS.map((script) => [script, counterpartIn(script, ['ka', sign])[1]])),
+);
+
 function isWrittenEverywhere(consonant: PhonemeId, sign: PhonemeId): boolean {
+  const ownSigns = getCounterpartSigns(sign);
   return SCRIPT_IDS.every((script) => {
-    if (spellingIn(script, consonant).length > 1) return false;
-    const [ownConsonant, ownSign] = counterpartIn(script, [consonant, sign]);
-    return !ownConsonant || !ownSign || isWritten(script, ownConsonant, ownSign);
+    const ownConsonants = spellingIn(script, consonant);
+    const ownSign = ownSigns.get(script);
+    return (
+      ownConsonants.length === 1 && (!ownSign || isWritten(script, ownConsonants[0]!, ownSign))
+    );
   });
 }
 

@@ -30,12 +30,9 @@ export function spellingIn(script: ScriptId, phonemeId: PhonemeId): PhonemeId[] 
 
 /** `spellingIn`, written out. */
 export function glyphIn(script: ScriptId, phonemeId: PhonemeId): string {
-  const glyphs = glyphsOf(script);
-  return spellingIn(script, phonemeId)
-    .map((id) => glyphs.get(id))
-    .join('');
+  return glyphsOf(script).get(phonemeId) ?? textIn(script, spellingIn(script, phonemeId));
 }
 
 export function textIn(script: ScriptId, phonemeIds: readonly PhonemeId[]): string {
-  return phonemeIds.map((id) => glyphIn(script, id)).join('');
+  return phonemeIds.reduce((text, id) => text + glyphIn(script, id), '');
 }

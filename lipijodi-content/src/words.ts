@@ -23,11 +23,8 @@ const MEANINGS: Record<ScriptId, Record<string, string>> = {
 
 /** A script's words, the most appealing first: screens show the first that a learner can read. */
 export const wordsOf = memoize((script: ScriptId): readonly Word[] =>
-  Object.entries(MEANINGS[script]).map(([text, meaning]) => ({
-    id: `${script}-${text}`,
-    scriptId: script,
-    text,
-    meaning,
-    ...spell(text, script),
-  })),
+  Object.entries(MEANINGS[script]).map(([text, meaning]) => {
+    const { phonemeIds, syllableCount } = spell(text, script);
+    return { id: `${script}-${text}`, scriptId: script, text, meaning, phonemeIds, syllableCount };
+  }),
 );

@@ -1,3 +1,4 @@
+import { glyphsOf } from '../glyphs';
 import { memoize } from '../memoize';
 import { scriptOf } from '../scripts';
 import type { PhonemeId, ScriptId } from '../types';
@@ -11,10 +12,21 @@ export interface WrittenWord extends TracedWord {
   text: string;
 }
 
+type Parser = (text: string) => WrittenWord;
+
 /** T1, second half: turns a word into rows. Joiners, avagraha and a stray nukta have none. */
-export const readerOf = memoize((script: ScriptId): ((typed: string) => WrittenWord) => {
+export const readerOf = memoize((script: ScriptId): Parser => {
   const tidy = tidierFor(script);
-  const readings = readingsOf(script);
+  const parse = createParser(script, readingsOf(script));
+  return (typed) => parse(tidy(typed));
+});
+
+/** Like `readerOf`, but cheaper to initialise: the word must be in NFC and use only chart letters. */
+export const getChartParser = memoize((script: ScriptId): Parser =>
+  createParser(script, new Map(Array.from(glyphsOf(script), ([id, glyph]) => [glyph, [id]]))),
+);
+
+function createParser(script: ScriptId, readings: ReadonlyMap<string, Rows>): Parser {
   // An array and a set of numbers, since this loop runs for every character.
   const { unicodeBase } = scriptOf(script);
   const singles = blockOf(script).map((character) => readings.get(character));
@@ -22,8 +34,7 @@ export const readerOf = memoize((script: ScriptId): ((typed: string) => WrittenW
     [...readings.keys()].filter((key) => key.length === 2).map((key) => key.charCodeAt(1)),
   );
 
-  return (typed) => {
-    const text = tidy(typed);
+  return (text) => {
     const rows: PhonemeId[] = [];
     const origins: number[] = [];
     for (let at = 0; at < text.length; at++) {
@@ -41,7 +52,7 @@ export const readerOf = memoize((script: ScriptId): ((typed: string) => WrittenW
     }
     return { text, rows, origins };
   };
-});
+}
 
 /** A vowel letter typed as a carrier and a sign: अ + ॅ for ॲ, ੲ + ੀ for ਈ. */
 function isSignOnVowel(previous: PhonemeId, id: PhonemeId): boolean {

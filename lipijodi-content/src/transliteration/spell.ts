@@ -1,17 +1,15 @@
-import { spellingIn } from '../glyphs';
 import type { ScriptId, Word } from '../types';
-import { readerOf } from './read-word';
-import { splitterOf } from './split-text';
+import { getChartParser } from './read-word';
 import { syllableStarts } from './syllable-starts';
 
-/** The distinct rows of the script's own chart that the text is written with, and its syllables. */
+/**
+ * The distinct phoneme ids and the syllable count of one bundled word. `text` must be in NFC and
+ * use only the chart letters of `script`, which the content check enforces.
+ */
 export function spell(text: string, script: ScriptId): Pick<Word, 'phonemeIds' | 'syllableCount'> {
-  const words = splitterOf(script)(text)
-    .filter((stretch) => stretch.isWord)
-    .map((stretch) => readerOf(script)(stretch.text));
-  const rows = [...new Set(words.flatMap((word) => word.rows))];
+  const word = getChartParser(script)(text);
   return {
-    phonemeIds: [...new Set(rows.flatMap((id) => spellingIn(script, id)))],
-    syllableCount: words.reduce((count, word) => count + syllableStarts(word, script).length, 0),
+    phonemeIds: [...new Set(word.rows)],
+    syllableCount: syllableStarts(word, script).length,
   };
 }
