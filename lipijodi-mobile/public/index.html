@@ -27,6 +27,10 @@
         outline-offset: 2px;
       }
     </style>
+    <script>
+      // Browsers omit crypto.randomUUID on plain HTTP. A blob URL's last 36 characters are a UUID.
+      crypto.randomUUID ??= () => URL.createObjectURL(new Blob()).slice(-36);
+    </script>
   </head>
   <body>
     <noscript>Lipijodi needs JavaScript.</noscript>

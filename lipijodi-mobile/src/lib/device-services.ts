@@ -6,7 +6,6 @@ import { AppState } from 'react-native';
 
 import { createDeviceSpeech } from '@/lib/device-speech';
 import type { Services, Subscribe } from '@/lib/services';
-import { generateBlobUuid, isInsecureWebContext } from '@/web/insecure-context';
 import { onOtherTabWrite } from '@/web/other-tabs';
 
 const onForeground: Subscribe = (listener) => {
@@ -40,7 +39,7 @@ export function createDeviceServices(): Omit<Services, 'stats'> {
     pulse,
     now: () => Date.now(),
     random: Math.random,
-    newId: isInsecureWebContext() ? generateBlobUuid : randomUUID,
+    newId: randomUUID,
     onForeground,
     onOnline,
     onOutsideWrite: onOtherTabWrite,
