@@ -6,14 +6,14 @@ import Svg from 'react-native-svg';
 import { IndicText } from '@/components/indic-text';
 import { toneOn } from '@/components/ui/pill';
 import { Tappable } from '@/components/ui/tappable';
-import { useColors } from '@/hooks/use-colors';
+import { useFirstFrameDrawn } from '@/hooks/use-first-frame-drawn';
 import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n/translate';
 import { cardOf, type Cards, type ScriptPair } from '@/learning/card';
 import { isDueToday } from '@/learning/due';
-import { masteryOf } from '@/learning/mastery';
+import { MASTERY_LEVELS, masteryOf } from '@/learning/mastery';
 import { openLetter } from '@/lib/navigation';
-import { HeatShape } from '@/screens/progress/heat-shape';
+import { DueOutlines, HeatCells } from '@/screens/progress/heat-cells';
 
 const MIN_CELL_WIDTH_PX = 36;
 const CELL_HEIGHT_PX = 46;
@@ -27,7 +27,7 @@ interface HeatmapProps {
 }
 
 export function Heatmap({ pair, cards, now }: HeatmapProps): ReactNode {
-  const colors = useColors();
+  const isFirstFrameDrawn = useFirstFrameDrawn();
   const { panelWidth } = useLayout();
   const rows = comparison(pair.knownScript, pair.targetScript);
 
@@ -39,35 +39,37 @@ export function Heatmap({ pair, cards, now }: HeatmapProps): ReactNode {
 
   const cells = rows.map(({ phonemeId, face }, index) => {
     const card = cardOf(cards, phonemeId);
-    const place = { x: (index % columns) * stepX, y: Math.floor(index / columns) * stepY };
-    return {
-      phonemeId,
-      face,
-      shape: { ...place, mastery: masteryOf(card), isDueToday: isDueToday(card, now) },
-    };
+    const rect = { x: (index % columns) * stepX, y: Math.floor(index / columns) * stepY, ...size };
+    return { phonemeId, face, rect, mastery: masteryOf(card), isDue: isDueToday(card, now) };
   });
+  const labelledCells = isFirstFrameDrawn ? cells : cells.slice(0, columns);
 
   return (
     <View>
       <Svg width={panelWidth} height={Math.ceil(rows.length / columns) * stepY - GAP_PX}>
-        {cells.map(({ phonemeId, shape }) => (
-          <HeatShape key={phonemeId} {...shape} {...size} colors={colors} />
+        {MASTERY_LEVELS.map((level) => (
+          <HeatCells
+            key={level}
+            mastery={level}
+            rects={cells.filter((cell) => cell.mastery === level).map((cell) => cell.rect)}
+          />
         ))}
+        <DueOutlines rects={cells.filter((cell) => cell.isDue).map((cell) => cell.rect)} />
       </Svg>
-      {/* The letters lie over the drawing, because SVG text on phones does not join Indic signs. */}
-      {cells.map(({ phonemeId, face, shape }) => (
+      {/* Text views overlay the SVG, because native SVG text does not shape Indic syllables. */}
+      {labelledCells.map(({ phonemeId, face, rect, mastery, isDue }) => (
         <Tappable
           key={phonemeId}
           testID="heat-cell"
-          aria-label={t(shape.isDueToday ? 'progress.cellDue' : 'progress.cell', {
+          aria-label={t(isDue ? 'progress.cellDue' : 'progress.cell', {
             ...face,
-            state: t(`mastery.${shape.mastery}`),
+            state: t(`mastery.${mastery}`),
           })}
           className="absolute items-center rounded-lg"
-          style={{ left: shape.x, top: shape.y, ...size }}
+          style={{ left: rect.x, top: rect.y, ...size }}
           onPress={() => openLetter(phonemeId)}
         >
-          <IndicText script={pair.targetScript} tone={toneOn(shape.mastery)} fit={fit}>
+          <IndicText script={pair.targetScript} tone={toneOn(mastery)} fit={fit}>
             {face.text}
           </IndicText>
         </Tappable>

@@ -8,7 +8,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n/translate';
 import { MASTERY_LEVELS, type MasteryCounts } from '@/learning/mastery';
-import { HeatShape } from '@/screens/progress/heat-shape';
+import { HeatCells } from '@/screens/progress/heat-cells';
 
 const BEST_FIRST = [...MASTERY_LEVELS].reverse();
 const SWATCH = { x: 0, y: 0, width: 26, height: 14 };
@@ -53,7 +53,7 @@ export function Totals({ counts, dueToday }: TotalsProps): ReactNode {
           >
             <View className="flex-row items-center gap-1.5">
               <Svg width={SWATCH.width} height={SWATCH.height}>
-                <HeatShape {...SWATCH} mastery={level} colors={colors} />
+                <HeatCells rects={[SWATCH]} mastery={level} />
               </Svg>
               <UiText variant="strong">{counts[level]}</UiText>
             </View>
