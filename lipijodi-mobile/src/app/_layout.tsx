@@ -9,6 +9,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useLaunch } from '@/hooks/use-launch';
 import { useStores } from '@/hooks/use-services';
 import { STACK_OPTIONS } from '@/lib/navigation';
+import { useHasShownToast } from '@/lib/toasts';
 import CrashScreen from '@/screens/trouble/crash-screen';
 import UnreadableProfileScreen from '@/screens/trouble/unreadable-profile-screen';
 
@@ -20,6 +21,7 @@ export default function RootLayout(): ReactNode {
   const { profile } = useStores();
   const loaded = useStore(profile, (state) => state.loaded);
   const fault = useStore(profile, (state) => state.fault);
+  const hasShownToast = useHasShownToast();
   // What shows behind the screens during a transition.
   const { background } = useColors();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
@@ -32,7 +34,7 @@ export default function RootLayout(): ReactNode {
           <Stack screenOptions={STACK_OPTIONS} />
         </ThemeProvider>
       )}
-      <Toasts />
+      {hasShownToast && <Toasts />}
       <StatusBar style="auto" />
     </GestureHandlerRootView>
   );

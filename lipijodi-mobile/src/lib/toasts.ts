@@ -1,17 +1,25 @@
 import { toast } from 'sonner-native';
+import { create } from 'zustand';
 
 import { t } from '@/i18n/translate';
 import { tellVoiceOver } from '@/lib/voice-over';
 
-// The message is the id, so a repeated failure updates one toast and does not pile up.
-export function showError(message: string): void {
-  toast.error(message, { id: message });
+/** The toaster mounts with the first toast, which keeps Reanimated out of app startup. */
+export const useHasShownToast = create(() => false);
+
+function showToast(variant: 'error' | 'success', message: string): void {
+  useHasShownToast.setState(true);
+  // `message` is the id, so a repeated failure updates the existing toast.
+  toast[variant](message, { id: message });
   tellVoiceOver(message);
 }
 
+export function showError(message: string): void {
+  showToast('error', message);
+}
+
 export function showSuccess(message: string): void {
-  toast.success(message, { id: message });
-  tellVoiceOver(message);
+  showToast('success', message);
 }
 
 /** Waits for a stored change, and tells the learner if it failed. True if it was saved. */
