@@ -2,14 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { RowLabel } from '@/components/ui/option-row';
 import { UiText } from '@/components/ui/ui-text';
 import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n/translate';
-import { tellVoiceOver } from '@/lib/voice-over';
 import type { Range } from '@/store/format';
 
 interface StepperRowProps {
@@ -32,10 +31,11 @@ export function StepperRow({
   const { hasLargeText } = useLayout();
   const name = label.toLowerCase();
 
-  const lastTold = useRef(valueText);
+  // Neither iOS nor Android implements `aria-live` on Text.
+  const previousText = useRef(valueText);
   useEffect(() => {
-    if (valueText !== lastTold.current) tellVoiceOver(valueText);
-    lastTold.current = valueText;
+    if (valueText !== previousText.current) AccessibilityInfo.announceForAccessibility(valueText);
+    previousText.current = valueText;
   }, [valueText]);
 
   return (
