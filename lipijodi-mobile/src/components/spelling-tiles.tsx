@@ -4,25 +4,30 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IndicText } from '@/components/indic-text';
+import { UiText } from '@/components/ui/ui-text';
 import type { ScriptPair } from '@/learning/card';
 
 interface SpellingTileProps {
   pair: ScriptPair;
   spelling: Spelling;
   width: number;
-  /** Goes between the two spellings. */
-  children?: ReactNode;
+  /** The romanized sound, shown between the two spellings. */
+  label?: string;
 }
 
 /** The target spelling above, and the learner's own on a gold strip below. */
-export function SpellingTile({ pair, spelling, width, children }: SpellingTileProps): ReactNode {
+export function SpellingTile({ pair, spelling, width, label }: SpellingTileProps): ReactNode {
   const maxWidth = width - 6;
   return (
     <View className="items-center rounded-xl border border-line bg-card" style={{ width }}>
       <IndicText script={pair.targetScript} tone="target" fit={{ size: 28, maxWidth, height: 48 }}>
         {spelling.text}
       </IndicText>
-      {children}
+      {label !== undefined && (
+        <UiText variant="cell" tone="muted" className="pb-1">
+          {label}
+        </UiText>
+      )}
       <View className="w-full items-center rounded-b-[11px] bg-known-fill">
         <IndicText script={pair.knownScript} tone="known" fit={{ size: 18, maxWidth, height: 32 }}>
           {spelling.knownText}

@@ -72,16 +72,12 @@ function ChartCell({ pair, row: { phonemeId, face, exact }, width }: ChartCellPr
       className="rounded-xl"
       onPress={() => openLetter(phonemeId)}
     >
-      <SpellingTile pair={pair} spelling={face} width={width}>
-        <UiText variant="cell" tone="muted" className="pb-1">
-          {face.label}
+      <SpellingTile pair={pair} spelling={face} width={width} label={face.label} />
+      {!exact && (
+        <UiText variant="barLabel" tone="known" className="absolute right-1 top-px">
+          ≈
         </UiText>
-        {!exact && (
-          <UiText variant="barLabel" tone="known" className="absolute right-1 top-0">
-            ≈
-          </UiText>
-        )}
-      </SpellingTile>
+      )}
     </Tappable>
   );
 }

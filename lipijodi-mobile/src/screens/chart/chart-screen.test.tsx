@@ -27,7 +27,7 @@ test('shows every letter with its sound and counterpart, and marks the closest m
   await open('/chart');
   expect(screen.getAllByTestId('chart-cell').map(textOf)).toEqual(
     comparison('taml', 'knda').map(
-      ({ face, exact }) => `${face.text}${face.label}${exact ? '' : '≈'}${face.knownText}`,
+      ({ face, exact }) => `${face.text}${face.label}${face.knownText}${exact ? '' : '≈'}`,
     ),
   );
 });

@@ -56,7 +56,8 @@ export function LetterInUse({ course, row }: LetterInUseProps): ReactNode {
 interface SpellingsProps {
   pair: ScriptPair;
   title: string;
-  spellings: readonly Spelling[];
+  /** Joined forms have a sound `label`, because their spelling can mislead. */
+  spellings: readonly (Spelling & { label?: string })[];
 }
 
 function Spellings({ pair, title, spellings }: SpellingsProps): ReactNode {
@@ -67,7 +68,13 @@ function Spellings({ pair, title, spellings }: SpellingsProps): ReactNode {
     <Panel title={title}>
       <TileRows>
         {spellings.map((spelling) => (
-          <SpellingTile key={spelling.text} pair={pair} spelling={spelling} width={width} />
+          <SpellingTile
+            key={spelling.text}
+            pair={pair}
+            spelling={spelling}
+            width={width}
+            label={spelling.label}
+          />
         ))}
       </TileRows>
     </Panel>

@@ -37,6 +37,11 @@ test('shows a consonant with vowel signs, joined, and in words that are readable
     expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
+test('labels a joined form with its sound', async () => {
+  await open('/letter/rra', { courses: [{ knownScript: 'deva', targetScript: 'mlym' }] });
+  expect(screen.getByText('ṯṯa')).toBeOnTheScreen();
+});
+
 test('a look-alike opens its own page, and Back returns', async () => {
   await open('/letter/ba');
   await tap(button('ವ'));
