@@ -39,18 +39,29 @@ interface SpokenLineProps extends SpeakerButtonProps {
 
 /** A caption with the speaker beside it, and the reason below when it cannot speak. */
 export function SpokenLine({ children, ...speaker }: SpokenLineProps): ReactNode {
-  const hasVoice = useSpeech(speaker.script) !== null;
   return (
     <View className="max-w-full items-center gap-1">
       <View className="max-w-full flex-row items-center gap-3">
         {children}
         <SpeakerButton {...speaker} />
       </View>
-      {!hasVoice && (
-        <UiText variant="cell" tone="muted" className="text-center">
-          {t('speech.noVoice')}
-        </UiText>
-      )}
+      <MissingVoiceHint script={speaker.script} className="text-center" />
     </View>
+  );
+}
+
+interface MissingVoiceHintProps {
+  script: ScriptId;
+  className?: string;
+}
+
+/** Explains a disabled `SpeakerButton`. Renders nothing if `script` has a voice. */
+export function MissingVoiceHint({ script, className }: MissingVoiceHintProps): ReactNode {
+  const hasVoice = useSpeech(script) !== null;
+  if (hasVoice) return null;
+  return (
+    <UiText variant="cell" tone="muted" className={className}>
+      {t('speech.noVoice')}
+    </UiText>
   );
 }

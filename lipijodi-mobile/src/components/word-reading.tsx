@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { soundsLike, transliterate, type Word } from 'lipijodi-content';
+import { pronounceWord, transliterate, type Word } from 'lipijodi-content';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,7 +16,6 @@ interface WordReadingProps {
   pair: ScriptPair;
   word: Word;
   width: number;
-  /** Centred under a lesson, which has a speaker of its own. */
   isCentred?: boolean;
   /** Shows the word alone, for the learner to try first. The rest keeps its room. */
   isConcealed?: boolean;
@@ -31,7 +30,7 @@ export function WordReading({
   isConcealed,
 }: WordReadingProps): ReactNode {
   const { knownScript, targetScript } = pair;
-  const maxWidth = isCentred ? width : width - SPEAKER_ROOM_PX;
+  const maxWidth = width - SPEAKER_ROOM_PX;
   const align = isCentred ? 'center' : 'left';
   const answer = {
     'aria-hidden': isConcealed,
@@ -39,8 +38,8 @@ export function WordReading({
   };
 
   return (
-    <View className="flex-row items-center justify-between">
-      <View style={{ width: maxWidth }}>
+    <View className={clsx('flex-row items-center gap-2', !isCentred && 'justify-between')}>
+      <View style={{ maxWidth }}>
         <View
           className={clsx('flex-row flex-wrap items-center gap-x-3', isCentred && 'justify-center')}
         >
@@ -68,7 +67,7 @@ export function WordReading({
           </UiText>
         </View>
       </View>
-      {!isCentred && !isConcealed && (
+      {!isConcealed && (
         <SpeakerButton script={targetScript} text={word.text} label={t('speech.listenTo', word)} />
       )}
     </View>
@@ -82,7 +81,7 @@ interface SoundsLikeProps {
 
 /** Shown only where reading letter for letter would mislead. */
 export function SoundsLike({ pair, word }: SoundsLikeProps): ReactNode {
-  const text = soundsLike(word, pair.targetScript, pair.knownScript);
+  const text = pronounceWord(word, pair.targetScript, pair.knownScript);
   if (text === transliterate(word, pair.targetScript, pair.knownScript)) return null;
   return (
     <NoteText pair={pair} tone="muted">

@@ -7,7 +7,7 @@ import {
   pairSyllables,
   SCRIPT_IDS,
   scriptOf,
-  soundsLike,
+  pronounceWord,
   syllablesOf,
   transliterate,
   wordsOf,
@@ -27,7 +27,7 @@ function courseSpellings(known: ScriptId, target: ScriptId): Spelling[] {
   ]);
   const drills = [...syllablesOf(target), ...wordsOf(target)].flatMap(({ text }) => [
     { text, knownText: transliterate(text, target, known) },
-    { text, knownText: soundsLike(text, target, known) },
+    { text, knownText: pronounceWord(text, target, known) },
     ...pairSyllables(text, target, known),
   ]);
   return [...letters, ...joinedForms(known, target), ...drills];

@@ -109,3 +109,9 @@ test('a word that the learner can read keeps its reading back until asked', asyn
   expect(screen.getByText('மர')).toBeOnTheScreen();
   expect(screen.getByText('tree')).toBeOnTheScreen();
 });
+
+test('the word card explains a disabled speaker', async () => {
+  await open('/', { cards: cardsFor(['ma', 'ra']), voices: [] });
+  await tap(button('Show'));
+  expect(screen.getByText('No voice for this language on your device')).toBeOnTheScreen();
+});

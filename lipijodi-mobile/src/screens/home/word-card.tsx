@@ -2,6 +2,7 @@ import type { Word } from 'lipijodi-content';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { MissingVoiceHint } from '@/components/speaker';
 import { Panel, SectionTitle } from '@/components/ui/panel';
 import { Pill } from '@/components/ui/pill';
 import { Tappable } from '@/components/ui/tappable';
@@ -31,6 +32,7 @@ export function WordCard({ pair, word }: WordCardProps): ReactNode {
         </Tappable>
       </View>
       <WordReading pair={pair} word={word} width={panelWidth} isConcealed={!isShown} />
+      {isShown && <MissingVoiceHint script={pair.targetScript} />}
     </Panel>
   );
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pairSyllables, soundsLike, transliterate, wordsOf } from 'lipijodi-content';
+import { pairSyllables, pronounceWord, transliterate, wordsOf } from 'lipijodi-content';
 
 import { announcements, open, WRITE_FAILED } from '../../../test/app';
 import { button, doubleTap, radio, tap, textOf } from '../../../test/controls';
@@ -79,7 +79,7 @@ test('a word has only letters that are met, and Check gives its meaning', async 
 test('a word whose spelling would mislead says how it sounds', async () => {
   const cards = cardsFor(wordsOf('taml').flatMap((word) => word.phonemeIds));
   await open('/read-aloud', { courses: [{ knownScript: 'deva', targetScript: 'taml' }], cards });
-  const sound = () => soundsLike(item(), 'taml', 'deva');
+  const sound = () => pronounceWord(item(), 'taml', 'deva');
   await tap(radio('Words'));
   await tap(button('Check'));
   for (let left = 20; left > 0 && sound() === transliterate(item(), 'taml', 'deva'); left -= 1) {

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IndicText } from '@/components/indic-text';
 import { LetterChips } from '@/components/letter-chips';
 import { Announcer } from '@/components/ui/announcer';
 import { Button } from '@/components/ui/button';
@@ -16,12 +15,11 @@ import { useCourse } from '@/hooks/use-course';
 import { useLayout } from '@/hooks/use-layout';
 import { useNow } from '@/hooks/use-now';
 import { describeNextCard } from '@/i18n/time-wording';
-import { plural, t } from '@/i18n/translate';
+import { t } from '@/i18n/translate';
 import { percentCorrect } from '@/learning/score';
 import { lettersMissedIn, type Sitting, summarize, wordsUnlockedIn } from '@/learning/sitting';
 import { goHome, openLetter } from '@/lib/navigation';
-
-const WORDS_SHOWN = 8;
+import { UnlockedWords } from '@/screens/review/unlocked-words';
 
 interface ReviewSummaryProps {
   sitting: Sitting;
@@ -32,13 +30,12 @@ export function ReviewSummary({ sitting, undoButton }: ReviewSummaryProps): Reac
   const course = useCourse();
   const now = useNow();
   const { nextDueAt } = useAgenda(course, now);
-  const { panelWidth, hasLargeText } = useLayout();
+  const { hasLargeText } = useLayout();
 
   const score = summarize(sitting);
   const percent = percentCorrect(score);
   const words = wordsUnlockedIn(sitting, course.targetScript);
   const missed = lettersMissedIn(sitting);
-  const wordFit = { size: 26, maxWidth: panelWidth, height: 42, align: 'left' } as const;
 
   return (
     <Screen
@@ -56,17 +53,7 @@ export function ReviewSummary({ sitting, undoButton }: ReviewSummaryProps): Reac
           <Figure value={score.answered} name={t('review.reviewed')} />
           <Figure value={t('app.percent', { percent })} name={t('review.correct')} />
         </Grid>
-        {words.length > 0 && (
-          <Panel title={plural('review.moreWords', words.length)}>
-            <View className="flex-row flex-wrap gap-x-4">
-              {words.slice(0, WORDS_SHOWN).map(({ id, scriptId, text }) => (
-                <IndicText key={id} script={scriptId} tone="target" fit={wordFit}>
-                  {text}
-                </IndicText>
-              ))}
-            </View>
-          </Panel>
-        )}
+        {words.length > 0 && <UnlockedWords pair={course} words={words} />}
         {missed.length > 0 && (
           <Panel title={t('review.missed')}>
             <LetterChips pair={course} letters={missed} onOpen={openLetter} />

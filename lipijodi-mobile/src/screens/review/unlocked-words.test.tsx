@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+
+import { open } from '../../../test/app';
+import { button, tap } from '../../../test/controls';
+import { cardsFor, MINUTE_MS, NOW } from '../../../test/learner';
+import { answerCards } from '../../../test/review';
+
+/** Opens a review whose only card is the vowel sign that unlocks ಮನೆ. */
+function openReview() {
+  const cards = cardsFor(['ma', 'na'], { dueAt: NOW + MINUTE_MS });
+  return open('/review', { cards, newPerDay: 1 });
+}
+
+async function openSummary() {
+  const device = await openReview();
+  await tap(button('Continue'));
+  await answerCards('Good');
+  return device;
+}
+
+test('speaks the word shown with a new letter', async () => {
+  const device = await openReview();
+  await tap(button('Listen to ಮನೆ'));
+  expect(device.speech.spoken).toMatchObject([{ text: 'ಮನೆ' }]);
+});
+
+test('shows the reading of a word selected in the summary', async () => {
+  await openSummary();
+  expect(screen.queryByText('மநெ')).not.toBeOnTheScreen();
+  await tap(button('ಮನೆ'));
+  expect(screen.getByText('மநெ')).toBeOnTheScreen();
+});
+
+test('speaks a word selected in the summary', async () => {
+  const device = await openSummary();
+  await tap(button('ಮನೆ'));
+  await tap(button('Listen to ಮನೆ'));
+  expect(device.speech.spoken).toMatchObject([{ text: 'ಮನೆ' }]);
+});
