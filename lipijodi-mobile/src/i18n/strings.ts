@@ -246,19 +246,19 @@ export const STRINGS = {
   'storage.retry': 'Try again',
   'storage.courseTitle': 'This course can’t be opened',
   'storage.course.damaged':
-    'The saved progress for {pair} can’t be read. It has been left as it is, and your other courses still work.',
+    'The saved progress for {pair} can’t be read. Close and reopen the app first. Your other courses still work.',
   'storage.course.newer':
     'A newer version of Lipijodi saved {pair}. Update the app to open it. Nothing has been changed.',
   'storage.switchCourse': 'Switch course',
   'storage.profileTitle': 'Your settings can’t be opened',
   'storage.profile.damaged':
-    'Your saved settings and course list can’t be read. They have been left as they are.',
+    'Your saved settings and course list can’t be read. Close and reopen the app first.',
   'storage.profile.newer':
     'A newer version of Lipijodi saved your settings. Update the app to open them. Nothing has been changed.',
   'storage.rebuild': 'Recover my courses',
   'storage.rebuildTitle': 'Recover your courses?',
   'storage.rebuildBody':
-    'Every course that you have practised keeps its progress. Settings go back to their defaults, with statistics off.',
+    'Every course keeps its progress. Settings go back to their defaults, with statistics off.',
   'storage.rebuildConfirm': 'Recover',
 
   'crash.title': 'Something went wrong',
