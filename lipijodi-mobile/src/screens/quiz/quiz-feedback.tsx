@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Prerendered } from '@/components/ui/prerendered';
 import { UiText } from '@/components/ui/ui-text';
 import { scriptNames, t } from '@/i18n/translate';
 import { isRight, type Question } from '@/learning/quiz-question';
@@ -34,7 +35,9 @@ export function QuizFeedback({
           {isPreview ? t('quiz.preview') : t('quiz.hint', { script })}
         </UiText>
       )}
-      {right === false && <Button label={t('app.next')} className="grow" onPress={onNext} />}
+      <Prerendered isVisible={right === false} className="grow">
+        <Button label={t('app.next')} onPress={onNext} />
+      </Prerendered>
     </View>
   );
 }

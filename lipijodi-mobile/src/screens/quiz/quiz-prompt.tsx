@@ -1,15 +1,14 @@
 import { clsx } from 'clsx';
-import type { LetterFace } from 'lipijodi-content';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LetterChip } from '@/components/letter-chips';
 import { PANEL_CLASSES } from '@/components/ui/panel';
-import { type Tone, UiText } from '@/components/ui/ui-text';
+import { Prerendered } from '@/components/ui/prerendered';
 import { useLayout } from '@/hooks/use-layout';
 import { scriptNames, t } from '@/i18n/translate';
 import type { ScriptPair } from '@/learning/card';
 import type { Question, QuizLetter } from '@/learning/quiz-question';
+import { MistakeComparison } from '@/screens/quiz/mistake-comparison';
 import { QuizGlyph } from '@/screens/quiz/quiz-glyph';
 
 interface QuizPromptProps {
@@ -28,15 +27,6 @@ export function QuizPrompt({
   const { panelWidth, isTight } = useLayout();
   const showsTarget = direction === 'toKnown';
   const name = showsTarget ? t('quiz.prompt', scriptNames(pair)) : answer.face.label;
-
-  const captioned = (caption: string, tone: Tone, face: LetterFace): ReactNode => (
-    <View className="gap-1">
-      <UiText variant="barLabel" tone={tone}>
-        {caption}
-      </UiText>
-      <LetterChip pair={pair} face={face} />
-    </View>
-  );
 
   return (
     <View className={clsx(PANEL_CLASSES, 'grow items-center justify-center px-4 py-2')}>
@@ -58,17 +48,13 @@ export function QuizPrompt({
           />
         </View>
       )}
-      {mistake && (
-        <View
-          className={clsx(
-            'w-full flex-row flex-wrap justify-evenly gap-3 py-2',
-            !isTight && 'border-t border-line',
-          )}
-        >
-          {captioned(t('quiz.answer'), 'success', answer.face)}
-          {captioned(t('quiz.yourChoice'), 'danger', mistake.face)}
-        </View>
-      )}
+      <Prerendered isVisible={mistake !== null} className="w-full">
+        <MistakeComparison
+          pair={pair}
+          correctFace={answer.face}
+          chosenFace={(mistake ?? answer).face}
+        />
+      </Prerendered>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { Panel } from '@/components/ui/panel';
 import { Pill } from '@/components/ui/pill';
+import { Prerendered } from '@/components/ui/prerendered';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { UiText } from '@/components/ui/ui-text';
@@ -46,7 +47,9 @@ export default function ReadAloudScreen(): ReactNode {
       }
       footer={
         <>
-          {checked && <MarkButtons gotIt={drill.mark?.gotIt} onMark={mark} />}
+          <Prerendered isVisible={checked}>
+            <MarkButtons gotIt={drill.mark?.gotIt} onMark={mark} />
+          </Prerendered>
           <Button label={t(checked ? 'app.next' : 'read.check')} onPress={proceed} />
         </>
       }
@@ -61,9 +64,10 @@ export default function ReadAloudScreen(): ReactNode {
               {item.text}
             </IndicText>
           </View>
-          {checked ? (
+          <Prerendered isVisible={checked} className="w-full items-center gap-3">
             <Reading pair={course} item={item} />
-          ) : (
+          </Prerendered>
+          {!checked && (
             <UiText variant="caption" tone="muted" className="text-center">
               {t('read.prompt')}
             </UiText>

@@ -6,23 +6,21 @@ import { IndicText } from '@/components/indic-text';
 import type { ShownLetter } from '@/components/letter-lesson';
 import { PANEL_CLASSES } from '@/components/ui/panel';
 import { Pill } from '@/components/ui/pill';
-import { Tappable } from '@/components/ui/tappable';
 import { UiText } from '@/components/ui/ui-text';
 import { useLayout } from '@/hooks/use-layout';
 import { scriptNames, t } from '@/i18n/translate';
 
 interface CardFrontProps extends ShownLetter {
   isSecondLook: boolean;
-  onTurn: () => void;
+  testID?: string;
 }
 
-export function CardFront({ pair, row, face, isSecondLook, onTurn }: CardFrontProps): ReactNode {
+export function CardFront({ pair, row, face, isSecondLook, testID }: CardFrontProps): ReactNode {
   const { panelWidth, isTight } = useLayout();
   const size = isTight ? 120 : 168;
-  const names = scriptNames(pair);
   const prompt = t(
     face.text === row.glyph ? 'review.promptLetter' : 'review.promptSyllable',
-    names,
+    scriptNames(pair),
   );
 
   return (
@@ -31,7 +29,7 @@ export function CardFront({ pair, row, face, isSecondLook, onTurn }: CardFrontPr
       {/* Hidden from screen readers, which would say the answer by reading the letter. */}
       <View aria-hidden className="flex-1 justify-center">
         <IndicText
-          testID="card-front"
+          testID={testID}
           script={pair.targetScript}
           tone="target"
           fit={{ size, maxWidth: panelWidth, height: size }}
@@ -42,11 +40,6 @@ export function CardFront({ pair, row, face, isSecondLook, onTurn }: CardFrontPr
       <UiText variant="caption" tone="muted" className="mb-2 text-center">
         {prompt}
       </UiText>
-      <Tappable
-        aria-label={t('review.front', names)}
-        className="absolute inset-0 rounded-card"
-        onPress={onTurn}
-      />
     </View>
   );
 }

@@ -64,6 +64,14 @@ describe('a card', () => {
     expect(announcements()).toEqual(['Card 1 of 1']);
   });
 
+  test('hides the prerendered answer of the next card after a grade', async () => {
+    await open('/review', due('ka', 'ma'));
+    await answerCards('Good');
+    const answer = screen.getByTestId('card-answer', { includeHiddenElements: true });
+    expect(answer).toHaveTextContent('ம');
+    expect(answer).not.toBeVisible();
+  });
+
   test('is announced when it is met, asked and revealed, and so is the summary', async () => {
     await open('/review', { newPerDay: 1 });
     await tap(button('Continue'));

@@ -3,22 +3,22 @@ import { faceOf, type LetterFace, rowOf } from 'lipijodi-content';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
+import type { ShownLetter } from '@/components/letter-lesson';
 import { Announcer } from '@/components/ui/announcer';
-import { Button } from '@/components/ui/button';
 import { RunHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { FixedBody, Screen } from '@/components/ui/screen';
 import { useCourse } from '@/hooks/use-course';
 import { useReview } from '@/hooks/use-review';
 import { t } from '@/i18n/translate';
+import type { ScriptPair } from '@/learning/card';
 import type { Sitting } from '@/learning/sitting';
-import { CardBack } from '@/screens/review/card-back';
-import { CardFront } from '@/screens/review/card-front';
-import { GradeButtons } from '@/screens/review/grade-buttons';
+import type { Step } from '@/learning/sitting-plan';
+import { Flashcard } from '@/screens/review/flashcard';
 import { MeetCard } from '@/screens/review/meet-card';
 import { NothingDue } from '@/screens/review/nothing-due';
+import { ReviewActions } from '@/screens/review/review-actions';
 import { ReviewSummary } from '@/screens/review/review-summary';
-import { TurnedCard } from '@/screens/review/turned-card';
 import { useKeys } from '@/web/keys';
 
 export default function ReviewScreen(): ReactNode {
@@ -48,12 +48,7 @@ export default function ReviewScreen(): ReactNode {
   if (cardCount === 0) return <NothingDue />;
   if (!step) return <ReviewSummary sitting={sitting} undoButton={undoButton} />;
 
-  const row = rowOf(course.knownScript, course.targetScript, step.phonemeId);
-  const face = faceOf(course.knownScript, course.targetScript, step.phonemeId, step.carrierId);
-  const letter = { pair: course, row, face };
-  const front = (
-    <CardFront {...letter} isSecondLook={step.kind === 'secondLook'} onTurn={proceed} />
-  );
+  const letter = getShownLetter(course, step);
 
   return (
     <Screen
@@ -64,31 +59,40 @@ export default function ReviewScreen(): ReactNode {
         </RunHeader>
       }
       footer={
-        revealed ? (
-          <GradeButtons step={step} onGrade={grade} />
-        ) : (
-          <Button
-            label={t(step.kind === 'meet' ? 'review.continue' : 'review.showAnswer')}
-            onPress={proceed}
-          />
-        )
+        <ReviewActions step={step} isRevealed={revealed} onProceed={proceed} onGrade={grade} />
       }
     >
       <FixedBody>
-        {step.kind === 'meet' && <MeetCard key={step.phonemeId} {...letter} step={step} />}
-        {step.kind !== 'meet' && !revealed && front}
-        {revealed && (
-          <TurnedCard front={front} onSwipe={grade}>
-            <CardBack {...letter} />
-          </TurnedCard>
+        {step.kind === 'meet' ? (
+          <MeetCard key={step.phonemeId} {...letter} step={step} />
+        ) : (
+          <Flashcard
+            letter={letter}
+            isSecondLook={step.kind === 'secondLook'}
+            isRevealed={revealed}
+            onReveal={proceed}
+            onGrade={grade}
+          />
         )}
-        <Announcer message={announcement(sitting, face)} />
+        <Announcer message={getAnnouncement(sitting, letter.face)} />
       </FixedBody>
     </Screen>
   );
 }
 
-function announcement({ steps, revealed, grades, cardCount }: Sitting, face: LetterFace): string {
+function getShownLetter(pair: ScriptPair, { phonemeId, carrierId }: Step): ShownLetter {
+  const { knownScript, targetScript } = pair;
+  return {
+    pair,
+    row: rowOf(knownScript, targetScript, phonemeId),
+    face: faceOf(knownScript, targetScript, phonemeId, carrierId),
+  };
+}
+
+function getAnnouncement(
+  { steps, revealed, grades, cardCount }: Sitting,
+  face: LetterFace,
+): string {
   if (revealed) return t('review.announceAnswer', face);
   if (steps[0]?.kind === 'meet') return t('review.announceMeet', face);
   if (steps[0]?.kind === 'secondLook') return t('review.secondLook');

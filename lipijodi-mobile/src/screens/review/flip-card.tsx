@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -17,23 +17,23 @@ const SWIPE_START_PX = 16;
 const SWIPE_COMMIT_PX = 80;
 const TILT_DEGREES_PER_PX = 0.03;
 
-interface TurnedCardProps {
+interface FlipCardProps {
+  isFlipped: boolean;
   front: ReactNode;
+  back: ReactNode;
   onSwipe: (grade: Grade) => void;
-  /** The back. */
-  children: ReactNode;
 }
 
-/** Flips to its back as it appears. A swipe to the right is then Good, and to the left Again. */
-export function TurnedCard({ front, onSwipe, children }: TurnedCardProps): ReactNode {
+/** Animates from `front` to `back` when `isFlipped` is set. A right swipe is Good, a left Again. */
+export function FlipCard({ isFlipped, front, back, onSwipe }: FlipCardProps): ReactNode {
   const { success, danger } = useColors();
-  const [isTurning, setIsTurning] = useState(true);
   const degrees = useSharedValue(0);
   const dragX = useSharedValue(0);
 
   useEffect(() => {
-    degrees.set(withTiming(180, { duration: FLIP_MS }, () => scheduleOnRN(setIsTurning, false)));
-  }, [degrees]);
+    dragX.set(0);
+    degrees.set(isFlipped ? withTiming(180, { duration: FLIP_MS }) : 0);
+  }, [isFlipped, degrees, dragX]);
 
   const swipe = Gesture.Pan()
     .withTestId('card-swipe')
@@ -64,13 +64,11 @@ export function TurnedCard({ front, onSwipe, children }: TurnedCardProps): React
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <Animated.View style={[styles.card, cardStyle]}>
-        {children}
+        {back}
         <Animated.View style={[styles.overlay, styles.verdict, verdictStyle]} />
-        {isTurning && (
-          <Animated.View aria-hidden style={[styles.overlay, frontStyle]}>
-            {front}
-          </Animated.View>
-        )}
+        <Animated.View aria-hidden style={[styles.overlay, frontStyle]}>
+          {front}
+        </Animated.View>
       </Animated.View>
     </GestureDetector>
   );
