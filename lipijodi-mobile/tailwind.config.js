@@ -20,12 +20,28 @@ const inPixels = (scale) =>
     ]),
   );
 
+// Each of these declares CSS variables on every element, which slows style recalculation.
+const UNUSED_CORE_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   // 'media' throws on the dev server. The variables below follow the system either way.
   darkMode: 'class',
+  corePlugins: Object.fromEntries(UNUSED_CORE_PLUGINS.map((name) => [name, false])),
   theme: {
     colors: {
       transparent: 'transparent',
