@@ -10,25 +10,23 @@ import { CardBack } from '@/screens/review/card-back';
 import { CardFront } from '@/screens/review/card-front';
 import { FlipCard } from '@/screens/review/flip-card';
 
-interface FlashcardProps {
+interface AnswerCardProps {
   letter: ShownLetter;
   isSecondLook: boolean;
   isRevealed: boolean;
-  onReveal: () => void;
   onGrade: (grade: Grade) => void;
 }
 
-/** The front is a static view, so the next card appears without waiting for `FlipCard` to render. */
-export function Flashcard({
-  letter,
-  isSecondLook,
-  isRevealed,
-  onReveal,
-  onGrade,
-}: FlashcardProps): ReactNode {
+interface FlashcardProps extends AnswerCardProps {
+  onReveal: () => void;
+}
+
+/** The question is a static view, so the next card appears without waiting for its answer. */
+export function Flashcard({ onReveal, ...card }: FlashcardProps): ReactNode {
+  const { letter, isSecondLook, isRevealed } = card;
   return (
     <View className="flex-1">
-      <Prerendered isVisible={!isRevealed} className="flex-1">
+      <Prerendered isVisible={!isRevealed} className="absolute inset-0">
         <CardFront {...letter} isSecondLook={isSecondLook} testID="card-front" />
         <Tappable
           aria-label={t('review.front', scriptNames(letter.pair))}
@@ -36,14 +34,21 @@ export function Flashcard({
           onPress={onReveal}
         />
       </Prerendered>
-      <Prerendered isVisible={isRevealed} className="flex-1">
-        <FlipCard
-          isFlipped={isRevealed}
-          front={<CardFront {...letter} isSecondLook={isSecondLook} />}
-          back={<CardBack key={letter.row.phonemeId} {...letter} />}
-          onSwipe={onGrade}
-        />
+      <Prerendered isVisible={isRevealed} className="absolute inset-0">
+        <AnswerCard {...card} />
       </Prerendered>
     </View>
+  );
+}
+
+/** A separate component, so that Reanimated loads in the deferred render, after the first card. */
+function AnswerCard({ letter, isSecondLook, isRevealed, onGrade }: AnswerCardProps): ReactNode {
+  return (
+    <FlipCard
+      isFlipped={isRevealed}
+      front={<CardFront {...letter} isSecondLook={isSecondLook} />}
+      back={<CardBack key={letter.row.phonemeId} {...letter} />}
+      onSwipe={onGrade}
+    />
   );
 }

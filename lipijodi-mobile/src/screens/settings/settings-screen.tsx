@@ -6,6 +6,7 @@ import { Header } from '@/components/ui/header';
 import { ActionRow } from '@/components/ui/option-row';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useCourse } from '@/hooks/use-course';
+import { useFirstFrameDrawn } from '@/hooks/use-first-frame-drawn';
 import { pairName, t } from '@/i18n/translate';
 import { About } from '@/screens/settings/about';
 import { PracticeSettings } from '@/screens/settings/practice-settings';
@@ -14,6 +15,7 @@ import { SettingsGroup } from '@/screens/settings/settings-group';
 
 export default function SettingsScreen(): ReactNode {
   const course = useCourse();
+  const isFirstFrameDrawn = useFirstFrameDrawn();
   const [isResetting, setIsResetting] = useState(false);
 
   return (
@@ -30,7 +32,7 @@ export default function SettingsScreen(): ReactNode {
             onPress={() => setIsResetting(true)}
           />
         </SettingsGroup>
-        <About />
+        {isFirstFrameDrawn && <About />}
       </ScrollBody>
       {isResetting && <ResetDialog course={course} onClose={() => setIsResetting(false)} />}
     </Screen>
