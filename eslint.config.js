@@ -64,6 +64,20 @@ module.exports = defineConfig([
     rules: restrictImports(ONLY_THE_CORE),
   },
   {
+    // NativeWind appends classes to the style array, which React Compiler reuses between renders.
+    files: ['**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement:has(> JSXAttribute[name.name="className"]) > JSXAttribute[name.name="style"] > * > ArrayExpression',
+          message: 'With className, pass style as one object: an array keeps stale classes.',
+        },
+      ],
+    },
+  },
+  {
     // Node and Chromium have these, so no test would notice that Hermes does not.
     files: ON_THE_PHONE,
     ignores: TESTS,

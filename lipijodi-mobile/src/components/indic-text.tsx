@@ -9,7 +9,7 @@ import { centreShiftEm, LINE_HEIGHT_EM, textWidthEm } from '@/lib/glyph-metrics'
 /** Spare width that takes no room in the layout: Android clips ink that overhangs the text's box. */
 const OVERHANG_EM = 0.3;
 
-const UNTIL_FONT_LOADS: TextStyle = { opacity: 0 };
+const FONT_LOADING_STYLE: TextStyle = { opacity: 0 };
 
 interface Fit {
   /** The font size, unless the text would then be wider than `maxWidth`. */
@@ -39,7 +39,8 @@ export function IndicText({
   testID,
   children,
 }: IndicTextProps): ReactNode {
-  const font = useScriptFont(script);
+  const fontStyle = useScriptFont(script) ?? FONT_LOADING_STYLE;
+  const layoutStyle = fit ? getFittedStyle(children, script, fit) : inlineStyle;
   const language = scriptOf(script).ttsLocale;
   return (
     <Text
@@ -48,7 +49,7 @@ export function IndicText({
       accessibilityLanguage={language}
       allowFontScaling={false}
       className={TONE_CLASSES[tone]}
-      style={[font ?? UNTIL_FONT_LOADS, fit ? fittedStyle(children, script, fit) : inlineStyle]}
+      style={{ ...fontStyle, ...layoutStyle }}
     >
       {children}
     </Text>
@@ -56,7 +57,7 @@ export function IndicText({
 }
 
 // Sized from a table, not by measuring, so nothing jumps and every platform agrees.
-function fittedStyle(text: string, script: ScriptId, fit: Fit): TextStyle {
+function getFittedStyle(text: string, script: ScriptId, fit: Fit): TextStyle {
   const widthEm = textWidthEm(text, script);
   const fontSize = Math.min(fit.size, Math.floor(fit.maxWidth / widthEm));
   const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_EM);

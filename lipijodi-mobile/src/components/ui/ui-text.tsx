@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type TextVariant, useTypeStyle } from '@/components/ui/type-scale';
 import type { ColorToken } from '@/lib/palette';
@@ -25,6 +25,7 @@ export type Tone = keyof typeof TONE_CLASSES;
 interface UiTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
+  style?: TextStyle;
 }
 
 export function UiText({
@@ -39,7 +40,7 @@ export function UiText({
     <Text
       allowFontScaling={false}
       className={clsx(TONE_CLASSES[tone], className)}
-      style={[typeStyle, style]}
+      style={style ? { ...typeStyle, ...style } : typeStyle}
       {...rest}
     />
   );
