@@ -74,9 +74,12 @@ function ChartCell({ pair, row: { phonemeId, face, exact }, width }: ChartCellPr
     >
       <SpellingTile pair={pair} spelling={face} width={width} label={face.label} />
       {!exact && (
-        <UiText variant="barLabel" tone="known" className="absolute right-1 top-px">
-          ≈
-        </UiText>
+        // On the tile's edge, where it cannot be mistaken for part of a wide glyph.
+        <View className="absolute -right-1 bottom-6 size-[18px] items-center justify-center rounded-full bg-accent">
+          <UiText variant="barLabel" tone="onAccent">
+            ≈
+          </UiText>
+        </View>
       )}
     </Tappable>
   );

@@ -24,7 +24,7 @@ export function ScriptDifferences({ pair }: ScriptDifferencesProps): ReactNode {
     <Panel>
       <Tappable
         aria-expanded={isOpen}
-        className="-my-3 min-h-11 flex-row items-center justify-between gap-2"
+        className="-my-3 min-h-11 flex-row items-center justify-between gap-2 py-3"
         onPress={() => setIsOpen(!isOpen)}
       >
         <UiText variant="label" tone="muted" className="shrink">
