@@ -57,6 +57,7 @@ export const STRINGS = {
   'home.progressHint': '{mastered} of {total} mastered',
   'home.upNext': 'Up next',
   'home.wordTitle': 'You can read this now',
+  'home.wordHint': 'Say it, then tap Show.',
   'home.wordShow': 'Show',
   'home.wordHide': 'Hide',
 

@@ -6,6 +6,7 @@ import { MissingVoiceHint } from '@/components/speaker';
 import { Panel, SectionTitle } from '@/components/ui/panel';
 import { Pill } from '@/components/ui/pill';
 import { Tappable } from '@/components/ui/tappable';
+import { UiText } from '@/components/ui/ui-text';
 import { WordReading } from '@/components/word-reading';
 import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n/translate';
@@ -32,7 +33,13 @@ export function WordCard({ pair, word }: WordCardProps): ReactNode {
         </Tappable>
       </View>
       <WordReading pair={pair} word={word} width={panelWidth} isConcealed={!isShown} />
-      {isShown && <MissingVoiceHint script={pair.targetScript} />}
+      {isShown ? (
+        <MissingVoiceHint script={pair.targetScript} />
+      ) : (
+        <UiText variant="barNote" tone="muted" className="absolute bottom-4 left-4">
+          {t('home.wordHint')}
+        </UiText>
+      )}
     </Panel>
   );
 }
