@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { type LetterFace, type PhonemeId, rowOf } from 'lipijodi-content';
+import { carriersOf, faceOf, type LetterFace, type PhonemeId } from 'lipijodi-content';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -36,15 +36,27 @@ export function LetterChip({ pair, face }: LetterChipProps): ReactNode {
 interface LetterChipsProps {
   pair: ScriptPair;
   letters: readonly PhonemeId[];
+  /** The consonant to show signs on. A sign that it cannot carry uses its default carrier. */
+  carrierId?: PhonemeId;
   onOpen?: (phonemeId: PhonemeId) => void;
   className?: string;
 }
 
-export function LetterChips({ pair, letters, onOpen, className }: LetterChipsProps): ReactNode {
+export function LetterChips({
+  pair,
+  letters,
+  carrierId,
+  onOpen,
+  className,
+}: LetterChipsProps): ReactNode {
   return (
     <View className={clsx('max-w-full flex-row flex-wrap gap-x-3 gap-y-3', className)}>
       {letters.map((id) => {
-        const { face } = rowOf(pair.knownScript, pair.targetScript, id);
+        const carrier =
+          carrierId && carriersOf(pair.targetScript, id).includes(carrierId)
+            ? carrierId
+            : undefined;
+        const face = faceOf(pair.knownScript, pair.targetScript, id, carrier);
         const chip = <LetterChip key={id} pair={pair} face={face} />;
         if (!onOpen) return chip;
         return (

@@ -1,4 +1,10 @@
-import { type ComparisonRow, type LetterFace, scriptOf, type ScriptId } from 'lipijodi-content';
+import {
+  type ComparisonRow,
+  type LetterFace,
+  type PhonemeId,
+  scriptOf,
+  type ScriptId,
+} from 'lipijodi-content';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -18,6 +24,8 @@ export interface ShownLetter {
   pair: ScriptPair;
   row: ComparisonRow;
   face: LetterFace;
+  /** The consonant in `face`, when a sign is not on its default carrier. */
+  carrierId?: PhonemeId;
 }
 
 interface LetterLessonProps extends ShownLetter {

@@ -13,7 +13,12 @@ export function CardBack(letter: ShownLetter): ReactNode {
     <StagePanel>
       <LetterLesson {...letter} testIDs={{ known: 'card-answer' }} />
       <StageSection title={t('letter.lookAlikes')}>
-        <LetterChips pair={letter.pair} letters={lookAlikes} className="justify-center" />
+        <LetterChips
+          pair={letter.pair}
+          letters={lookAlikes}
+          carrierId={letter.carrierId}
+          className="justify-center"
+        />
       </StageSection>
     </StagePanel>
   );

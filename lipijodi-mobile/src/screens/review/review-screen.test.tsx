@@ -64,11 +64,20 @@ describe('a card', () => {
     expect(announcements()).toEqual(['Card 1 of 1']);
   });
 
+  test('shows a sign’s look-alikes on the same consonant as the sign', async () => {
+    const cards = { ...cardsFor(['ma'], { dueAt: NOW + MINUTE_MS }), ...cardsFor(['sign-ii']) };
+    await open('/review', { cards, newPerDay: 0 });
+    expect(cardFront()).toHaveTextContent('ಮೀ');
+    await tap(button('Show answer'));
+    expect(screen.getByText('ಮಿ')).toBeOnTheScreen();
+  });
+
   test('hides the prerendered answer of the next card after a grade', async () => {
-    await open('/review', due('ka', 'ma'));
+    await open('/review', due('ma', 'ka'));
     await answerCards('Good');
+    expect(cardFront()).toHaveTextContent('ಕ');
     const answer = screen.getByTestId('card-answer', { includeHiddenElements: true });
-    expect(answer).toHaveTextContent('ம');
+    expect(answer).toHaveTextContent('க');
     expect(answer).not.toBeVisible();
   });
 

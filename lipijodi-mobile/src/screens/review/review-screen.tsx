@@ -86,6 +86,7 @@ function getShownLetter(pair: ScriptPair, { phonemeId, carrierId }: Step): Shown
     pair,
     row: rowOf(knownScript, targetScript, phonemeId),
     face: faceOf(knownScript, targetScript, phonemeId, carrierId),
+    carrierId,
   };
 }
 
