@@ -26,6 +26,7 @@ module.exports = (projectRoot) => {
   });
   return withNativeWind(config, {
     input: path.join(__dirname, 'src/global.css'),
+    // NativeWind's Tailwind process ignores configPath, so Expo must run from this directory.
     configPath: path.join(__dirname, 'tailwind.config.js'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
