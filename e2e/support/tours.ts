@@ -5,7 +5,7 @@ import { PROFILE_KEY } from '@/store/keys';
 
 import type { App } from './app';
 import { activeDeckKey, cutShort, learner, learnerWithDue, TAMIL_TO_TELUGU } from './learners';
-import { finishQuiz, meetLetters, QUIZ_LETTERS, readQuestion } from './practice';
+import { finishQuiz, finishReview, meetLetters, QUIZ_LETTERS, readQuestion } from './practice';
 
 const LONGEST_NAMES: ScriptPair = { knownScript: 'deva', targetScript: 'mlym' };
 
@@ -28,6 +28,8 @@ export const TOURS: Record<string, (app: App, look: Look) => Promise<void>> = {
     await look('A new letter', app.button('Continue'));
     await meetLetters(app);
     await look('A card’s front', app.button('Show answer'));
+    await finishReview(app);
+    await look('The summary with unlocked words', app.button('Done'));
   },
 
   async 'a review to its end'(app, look) {

@@ -84,6 +84,7 @@ export const STRINGS = {
   'review.paused': 'New letters are paused in Settings.',
   'review.moreWords.one': '{count} more word you can read',
   'review.moreWords.other': '{count} more words you can read',
+  'review.omittedWords': 'and {count} more',
   'review.missed': 'Coming back soon',
   'review.resume': 'Resume new letters',
   'review.takeQuiz': 'Take a quiz',

@@ -53,12 +53,12 @@ export function ReviewSummary({ sitting, undoButton }: ReviewSummaryProps): Reac
           <Figure value={score.answered} name={t('review.reviewed')} />
           <Figure value={t('app.percent', { percent })} name={t('review.correct')} />
         </Grid>
-        {words.length > 0 && <UnlockedWords pair={course} words={words} />}
         {missed.length > 0 && (
           <Panel title={t('review.missed')}>
             <LetterChips pair={course} letters={missed} onOpen={openLetter} />
           </Panel>
         )}
+        <UnlockedWords pair={course} words={words} />
         <Announcer message={t('review.announceSummary', { ...score, percent })} />
       </ScrollBody>
     </Screen>
