@@ -1,8 +1,11 @@
 import { clsx } from 'clsx';
-import { type ReactNode, useDeferredValue } from 'react';
+import { createContext, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 const HIDDEN_CLASSES = 'pointer-events-none invisible absolute inset-0 overflow-hidden';
+
+/** False inside a hidden `Prerendered`, because Android gives keyboard focus to transparent views. */
+export const FocusableContext = createContext(true);
 
 interface PrerenderedProps {
   isVisible: boolean;
@@ -12,10 +15,11 @@ interface PrerenderedProps {
 
 /**
  * Mounts `children` ahead of time, so that setting `isVisible` creates no views. While hidden they
- * render at low priority, take no layout space, and receive no touches or accessibility focus.
+ * render at low priority, take no layout space, and receive no touches or focus.
  */
 export function Prerendered({ isVisible, className, children }: PrerenderedProps): ReactNode {
   const deferredChildren = useDeferredValue(children, null);
+  const isFocusable = useDeferredValue(isVisible);
   return (
     <View
       // Without this, view flattening would reparent the native children on every toggle.
@@ -23,7 +27,9 @@ export function Prerendered({ isVisible, className, children }: PrerenderedProps
       aria-hidden={!isVisible}
       className={clsx(className, !isVisible && HIDDEN_CLASSES)}
     >
-      {isVisible ? children : deferredChildren}
+      <FocusableContext value={isFocusable}>
+        {isVisible ? children : deferredChildren}
+      </FocusableContext>
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { type GestureResponderEvent, Pressable, type PressableProps } from 'react-native';
 
+import { FocusableContext } from '@/components/ui/prerendered';
 import { isDoubleTap, type Tap } from '@/lib/double-tap';
 import { isKeyPress, pressOnSpace } from '@/web/keys';
 
@@ -33,9 +34,12 @@ export function Tappable({
   className,
   ...rest
 }: TappableProps): ReactNode {
+  const isFocusable = useContext(FocusableContext);
   return (
     <Pressable
       role={role}
+      accessible={isFocusable}
+      focusable={isFocusable}
       className={clsx('active:opacity-70 web:select-none', className)}
       onPress={(event) => acceptTap(event, repeatable) && onPress()}
       {...(role !== 'button' && !rest.disabled && pressOnSpace(onPress))}

@@ -12,7 +12,8 @@ import { FlipCard } from '@/screens/review/flip-card';
 
 interface AnswerCardProps {
   letter: ShownLetter;
-  isSecondLook: boolean;
+  /** 0 when the card is first asked, then 1 and up for each second look. */
+  attempt: number;
   isRevealed: boolean;
   onGrade: (grade: Grade) => void;
 }
@@ -23,11 +24,11 @@ interface FlashcardProps extends AnswerCardProps {
 
 /** The question is a static view, so the next card appears without waiting for its answer. */
 export function Flashcard({ onReveal, ...card }: FlashcardProps): ReactNode {
-  const { letter, isSecondLook, isRevealed } = card;
+  const { letter, attempt, isRevealed } = card;
   return (
     <View className="flex-1">
       <Prerendered isVisible={!isRevealed} className="absolute inset-0">
-        <CardFront {...letter} isSecondLook={isSecondLook} testID="card-front" />
+        <CardFront {...letter} isSecondLook={attempt > 0} testID="card-front" />
         <Tappable
           aria-label={t('review.front', scriptNames(letter.pair))}
           className="absolute inset-0 rounded-card"
@@ -42,12 +43,13 @@ export function Flashcard({ onReveal, ...card }: FlashcardProps): ReactNode {
 }
 
 /** A separate component, so that Reanimated loads in the deferred render, after the first card. */
-function AnswerCard({ letter, isSecondLook, isRevealed, onGrade }: AnswerCardProps): ReactNode {
+function AnswerCard({ letter, attempt, isRevealed, onGrade }: AnswerCardProps): ReactNode {
   return (
     <FlipCard
       isFlipped={isRevealed}
-      front={<CardFront {...letter} isSecondLook={isSecondLook} />}
-      back={<CardBack key={letter.row.phonemeId} {...letter} />}
+      front={<CardFront {...letter} isSecondLook={attempt > 0} />}
+      // A new key resets the scroll offset.
+      back={<CardBack key={`${letter.row.phonemeId}-${attempt}`} {...letter} />}
       onSwipe={onGrade}
     />
   );

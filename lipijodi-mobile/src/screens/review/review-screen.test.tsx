@@ -81,6 +81,14 @@ describe('a card', () => {
     expect(answer).not.toBeVisible();
   });
 
+  test('keeps prerendered controls out of the keyboard focus order', async () => {
+    await open('/review', due('ma'));
+    const speaker = screen.getByLabelText('Listen', { includeHiddenElements: true });
+    expect(speaker).toHaveProp('focusable', false);
+    await tap(button('Show answer'));
+    expect(speaker).toHaveProp('focusable', true);
+  });
+
   test('is announced when it is met, asked and revealed, and so is the summary', async () => {
     await open('/review', { newPerDay: 1 });
     await tap(button('Continue'));

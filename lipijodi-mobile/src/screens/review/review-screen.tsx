@@ -68,7 +68,7 @@ export default function ReviewScreen(): ReactNode {
         ) : (
           <Flashcard
             letter={letter}
-            isSecondLook={step.kind === 'secondLook'}
+            attempt={step.kind === 'secondLook' ? step.attempt : 0}
             isRevealed={revealed}
             onReveal={proceed}
             onGrade={grade}
