@@ -75,8 +75,8 @@ function ChartCell({ pair, row: { phonemeId, face, exact }, width }: ChartCellPr
       <SpellingTile pair={pair} spelling={face} width={width} label={face.label} />
       {!exact && (
         // On the tile's edge, where it cannot be mistaken for part of a wide glyph.
-        <View className="absolute -right-1 bottom-6 size-[18px] items-center justify-center rounded-full bg-accent">
-          <UiText variant="barLabel" tone="onAccent">
+        <View className="absolute bottom-7 right-px h-[18px] w-4 items-center justify-center rounded-tl-lg bg-known-fill">
+          <UiText variant="barLabel" tone="known">
             ≈
           </UiText>
         </View>
