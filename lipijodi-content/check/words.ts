@@ -24,7 +24,7 @@ export function* checkWordEntries(content: Content, script: ScriptId): Iterable<
   }
 }
 
-/** Devanagari's letters for the south's short e and o, ழ, ற and ன. Only transcriptions use them. */
+/** Extended Devanagari letters for short e and o, ழ, ற and ன. Only transcriptions use them. */
 const EXTENDED_DEVANAGARI = /ऎ|ऒ|\u0946|\u094A|\u0934|\u0931|\u0929/g;
 
 export function* checkTranscriptions(content: Content, script: ScriptId): Iterable<string> {

@@ -4,7 +4,7 @@ import { soundOf } from './labels';
 import { memoize } from './memoize';
 import { transliterate } from './transliteration';
 import { startsWithCombiningSign } from './transliteration/characters';
-import { readerOf } from './transliteration/read-word';
+import { getParser } from './transliteration/read-word';
 import type { JoinedForm, ScriptId } from './types';
 
 /** The target's shapes that cannot be guessed, each beside its spelling in the known script. */
@@ -12,7 +12,7 @@ export const joinedForms = memoize((known: ScriptId, target: ScriptId): readonly
   forms[target].split(' ').map((entry) => {
     // A form that is not said as its parts are gives its own label: ज्ञ=gya.
     const [text = '', ownLabel] = entry.split('=');
-    const { rows } = readerOf(target)(text);
+    const { rows } = getParser(target)(text);
     return {
       text,
       knownText: knownTextOf(text, known, target),

@@ -41,6 +41,6 @@ export function noteFor(pair: Pair, phonemeId: PhonemeId): string | null {
   if (!rule) return null;
   const example = rule.example?.[phonemeId] ?? rule.example?.[pair.known];
   const sentence = example ? rule.note.replace('{example}', example) : rule.note;
-  const [hard, , soft] = getConsonantClass(phonemeId);
-  return fillSlots(sentence, pair, { this: phonemeId, hard, soft });
+  const [voiceless, , voiced] = getConsonantClass(phonemeId);
+  return fillSlots(sentence, pair, { this: phonemeId, voiceless, voiced });
 }

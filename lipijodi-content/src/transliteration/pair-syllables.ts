@@ -1,7 +1,7 @@
 import type { ScriptId, Spelling } from '../types';
 import { startsWithCombiningSign } from './characters';
 import { isBase } from './letter-kinds';
-import { readerOf } from './read-word';
+import { getParser } from './read-word';
 import type { Rows } from './rewrite';
 import { digitWriterOf, splitterOf } from './split-text';
 import { syllableStarts } from './syllable-starts';
@@ -21,7 +21,7 @@ export function pairSyllables(text: string, from: ScriptId, to: ScriptId): reado
 }
 
 function pairWord(typed: string, from: ScriptId, to: ScriptId): Spelling[] {
-  const word = readerOf(from)(typed);
+  const word = getParser(from)(typed);
   const { rows, origins } = respellerOf(from, to, 'letters')(word);
   const write = writerOf(to);
 

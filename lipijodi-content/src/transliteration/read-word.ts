@@ -15,13 +15,13 @@ export interface WrittenWord extends TracedWord {
 type Parser = (text: string) => WrittenWord;
 
 /** T1, second half: turns a word into rows. Joiners, avagraha and a stray nukta have none. */
-export const readerOf = memoize((script: ScriptId): Parser => {
+export const getParser = memoize((script: ScriptId): Parser => {
   const tidy = tidierFor(script);
   const parse = createParser(script, readingsOf(script));
   return (typed) => parse(tidy(typed));
 });
 
-/** Like `readerOf`, but cheaper to initialise: the word must be in NFC and use only chart letters. */
+/** Like `getParser`, but cheaper to initialise: the word must be in NFC and use only chart letters. */
 export const getChartParser = memoize((script: ScriptId): Parser =>
   createParser(script, new Map(Array.from(glyphsOf(script), ([id, glyph]) => [glyph, [id]]))),
 );

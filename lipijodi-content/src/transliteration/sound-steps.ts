@@ -178,7 +178,7 @@ function sayJoinedNasalAsMark(rows: Rows, at: number): Edit | null {
 
 const isSibilant = oneOf('sha', 'ssa', 'sa');
 
-/** S7: गाँव → காவ், झाँसी → ஜான்ஸீ. Except before ka to ma, the south would read the mark as m. */
+/** S7: गाँव → காவ், झाँसी → ஜான்ஸீ. In southern scripts the mark is m, except before ka to ma. */
 function respellNasalVowel(rows: Rows, index: number): Edit | null {
   if (rows[index] !== 'candrabindu' || classNasalOf(rows[index + 1])) return null;
   return isSibilant(rows[index + 1]) ? become('nnna', 'virama') : DROP;

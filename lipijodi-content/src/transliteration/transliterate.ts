@@ -3,7 +3,7 @@ import { memoize } from '../memoize';
 import { allPhonemes } from '../phonemes';
 import type { ScriptId } from '../types';
 import { isBase } from './letter-kinds';
-import { readerOf, READING_STEPS } from './read-word';
+import { getParser, READING_STEPS } from './read-word';
 import { applySteps, type Rows, type TracedWord } from './rewrite';
 import { getReaderSoundSteps, soundSteps } from './sound-steps';
 import { spellingSteps } from './spelling-steps';
@@ -23,7 +23,7 @@ export function soundsLike(text: string, from: ScriptId, to: ScriptId): string {
 
 /** Writes one word's phonetic transcription, which is in Devanagari, for a reader of `to`. */
 export function convertTranscription(transcription: string, to: ScriptId): string {
-  const word = applySteps(readerOf('deva')(transcription), getReaderSoundSteps(to));
+  const word = applySteps(getParser('deva')(transcription), getReaderSoundSteps(to));
   return writerOf(to)(respellerOf('deva', to, 'letters')(word).rows);
 }
 
@@ -40,7 +40,7 @@ function converterOf(from: ScriptId, to: ScriptId, line: Line): Converter {
 
 function buildConverter(from: ScriptId, to: ScriptId, line: Line): Converter {
   const split = splitterOf(from);
-  const read = readerOf(from);
+  const read = getParser(from);
   const respell = respellerOf(from, to, line);
   const write = writerOf(to);
   const writeDigits = digitWriterOf(from);

@@ -13,26 +13,29 @@ import { ALL_PAIRS, HOUR_MS, NOW, times } from '../../../dev/testing/cards';
 import { launch } from '../../../dev/testing/running-app';
 
 const RUN_LENGTH = 300;
-const PLENTY = 1000;
+const WRITE_BUDGET = 1000;
 
-/** Each action's odds, and what it does given the dice and the run's latest receipt. */
+/** Each action's weight, and its function of the app, a random source and the latest receipt. */
 const ACTIONS = {
-  grade: [16, (app, dice) => app.grade(pick(['ka', 'ma', 'na'], dice), pick(GRADES, dice))],
-  quiz: [6, (app, dice) => app.deck().answer(answers('quiz', 1, dice))],
-  read: [24, (app, dice) => app.deck().answer(answers('readAloud', 90, dice))],
+  grade: [16, (app, random) => app.grade(pick(['ka', 'ma', 'na'], random), pick(GRADES, random))],
+  quiz: [6, (app, random) => app.deck().answer(answers('quiz', 1, random))],
+  read: [24, (app, random) => app.deck().answer(answers('readAloud', 90, random))],
   undo: [10, (app, _, receipt) => app.deck().undo(receipt)],
   reset: [3, (app) => app.deck().reset()],
-  add: [7, (app, dice) => app.profile.addCourse(pick(ALL_PAIRS.slice(0, 3), dice))],
-  switch: [4, (app, dice) => app.profile.activateCourse(pick(app.courses(), dice).id)],
-  delete: [3, (app, dice) => app.profile.deleteCourse(pick(app.courses(), dice).id)],
-  settings: [3, (app, dice) => app.profile.changeSettings({ newPerDay: randomInt(0, 50, dice) })],
+  add: [7, (app, random) => app.profile.addCourse(pick(ALL_PAIRS.slice(0, 3), random))],
+  switch: [4, (app, random) => app.profile.activateCourse(pick(app.courses(), random).id)],
+  delete: [3, (app, random) => app.profile.deleteCourse(pick(app.courses(), random).id)],
+  settings: [
+    3,
+    (app, random) => app.profile.changeSettings({ newPerDay: randomInt(0, 50, random) }),
+  ],
   record: [12, (app) => app.finishQuiz()],
   toggle: [4, (app) => app.outbox.setEnabled(!app.settings().statsEnabled)],
   forget: [2, (app) => app.outbox.requestDeletion()],
 };
 
-function answers(mode, count, dice) {
-  return times(count, () => ({ mode, phonemeId: 'ka', grade: pick(['again', 'good'], dice) }));
+function answers(mode, count, random) {
+  return times(count, () => ({ mode, phonemeId: 'ka', grade: pick(['again', 'good'], random) }));
 }
 
 const perform = (app, { name, seed, receipt }) =>
@@ -69,30 +72,30 @@ describe.each([
   const run = [];
 
   beforeAll(async () => {
-    const dice = seededRandom(1);
+    const random = seededRandom(1);
     let app = await launchOffline({});
     await app.profile.addCourse(ALL_PAIRS[0]);
     let receipt = [];
     for (let time = NOW + HOUR_MS; run.length < RUN_LENGTH; time += HOUR_MS) {
       const before = run.at(-1)?.after ?? (await stateOf(app));
       const name = app.course()
-        ? pick(Object.keys(ACTIONS), dice, (key) => ACTIONS[key][0])
+        ? pick(Object.keys(ACTIONS), random, (key) => ACTIONS[key][0])
         : 'add';
       const step = { name, time, seed: run.length, receipt, stored: app.stored() };
       app = await launchOffline(step);
-      app.storage.writesLeft = PLENTY;
+      app.storage.writesLeft = WRITE_BUDGET;
       const result = await perform(app, step);
       if (Array.isArray(result)) receipt = result;
       run.push({
         ...step,
-        writes: PLENTY - app.storage.writesLeft,
+        writes: WRITE_BUDGET - app.storage.writesLeft,
         before,
         after: await stateOf(app),
       });
     }
   });
 
-  async function atEveryWrite(failuresLeft, check) {
+  async function forEachFailedWrite(failuresLeft, check) {
     for (const [index, step] of run.entries()) {
       for (let writesLeft = 0; writesLeft < step.writes; writesLeft += 1) {
         const app = await launchOffline(step);
@@ -110,11 +113,15 @@ describe.each([
     }
   }
 
-  test('the run has every action change something, and cuts into each that takes several writes', () => {
-    const namesOf = (steps) => [...new Set(steps.map(({ name }) => name))].sort();
-    const changing = run.filter(({ before, after }) => !isDeepStrictEqual(before, after));
-    expect(namesOf(changing)).toEqual(Object.keys(ACTIONS).sort());
-    expect(namesOf(run.filter(({ writes }) => writes > 1))).toEqual(
+  const getActionNames = (steps) => [...new Set(steps.map(({ name }) => name))].sort();
+
+  test('every action changes the state at least once in the run', () => {
+    const changingSteps = run.filter(({ before, after }) => !isDeepStrictEqual(before, after));
+    expect(getActionNames(changingSteps)).toEqual(Object.keys(ACTIONS).sort());
+  });
+
+  test('the run covers every action that takes more than one write', () => {
+    expect(getActionNames(run.filter(({ writes }) => writes > 1))).toEqual(
       expect.arrayContaining([
         'add',
         'delete',
@@ -129,7 +136,7 @@ describe.each([
   });
 
   test('when any one write fails, memory shows the action whole or, if it was refused, not at all', () =>
-    atEveryWrite(1, async (app, expected, where) => {
+    forEachFailedWrite(1, async (app, expected, where) => {
       expect(await stateOf(app), where).toEqual(expected);
       await app.load();
       expect(await stateOf(app), where).toEqual(expected);
@@ -137,7 +144,7 @@ describe.each([
     }));
 
   test('killed at any write, the store reopens before or after the action, with no progress left over', () =>
-    atEveryWrite(Infinity, async (app, expected, where, step) => {
+    forEachFailedWrite(Infinity, async (app, expected, where, step) => {
       const reopened = await app.launchAgain();
       expect(await stateOf(reopened), where).toEqual({ ...expected, faults: [] });
       const courseKeys = Object.keys(reopened.stored()).filter((key) => key.includes(':course:'));

@@ -79,15 +79,19 @@ test('a word has only letters that are met, and Check gives its meaning', async 
 test('a word whose spelling would mislead says how it sounds', async () => {
   const cards = cardsFor(wordsOf('taml').flatMap((word) => word.phonemeIds));
   await open('/read-aloud', { courses: [{ knownScript: 'deva', targetScript: 'taml' }], cards });
-  const sound = () => pronounceWord(item(), 'taml', 'deva');
+  const getPronunciation = () => pronounceWord(item(), 'taml', 'deva');
   await tap(radio('Words'));
   await tap(button('Check'));
-  for (let left = 20; left > 0 && sound() === transliterate(item(), 'taml', 'deva'); left -= 1) {
+  for (
+    let left = 20;
+    left > 0 && getPronunciation() === transliterate(item(), 'taml', 'deva');
+    left -= 1
+  ) {
     expect(screen.queryByText(/^Sounds like/)).not.toBeOnTheScreen();
     await tap(button('Next'));
     await tap(button('Check'));
   }
-  expect(screen.getByText(`Sounds like ${sound()}`)).toBeOnTheScreen();
+  expect(screen.getByText(`Sounds like ${getPronunciation()}`)).toBeOnTheScreen();
 });
 
 test('with fewer than five words, Words says so and falls back to strings', async () => {
