@@ -5,13 +5,10 @@ import { NEW_CARD } from '@/learning/card';
 import { teachingIds } from '@/learning/letters';
 import { applyGrade } from '@/learning/scheduler';
 
-import { FAKE_START } from '../stand-ins/fake-services';
 import { seededRandom } from '../stand-ins/seeded-random';
+import { DAY_MS, HOUR_MS, MINUTE_MS, NOW } from './time';
 
-export const NOW = FAKE_START;
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export { DAY_MS, HOUR_MS, MINUTE_MS, NOW };
 
 export const TAMIL_TO_KANNADA = { knownScript: 'taml', targetScript: 'knda' };
 export const DEVANAGARI_TO_BENGALI = { knownScript: 'deva', targetScript: 'beng' };

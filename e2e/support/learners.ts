@@ -10,12 +10,9 @@ import { createStores } from '@/store/stores';
 
 import { sampleLearner } from '../../dev/sample-learner';
 import { createFakeServices } from '../../dev/stand-ins/fake-services';
+import { DAY_MS, MINUTE_MS, NOW } from '../../dev/testing/time';
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
-
-/** 7 January at nine in the morning, local time. */
-export const NOW = new Date(2027, 0, 7, 9).getTime();
+export { DAY_MS, MINUTE_MS, NOW };
 
 export const TAMIL_TO_TELUGU: ScriptPair = { knownScript: 'taml', targetScript: 'telu' };
 

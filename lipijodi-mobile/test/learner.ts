@@ -4,17 +4,10 @@ import { type Card, type Cards, NEW_CARD, type ScriptPair } from '@/learning/car
 import type { Profile, Settings, StoredDeck, StoredOutbox } from '@/store/format';
 import { createStores } from '@/store/stores';
 
-import {
-  createFakeServices,
-  FAKE_START,
-  type FakeServices,
-} from '../../dev/stand-ins/fake-services';
+import { createFakeServices, type FakeServices } from '../../dev/stand-ins/fake-services';
+import { DAY_MS, HOUR_MS, MINUTE_MS, NOW } from '../../dev/testing/time';
 
-/** Thursday 7 January, at 9 am. */
-export const NOW = FAKE_START;
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export { DAY_MS, HOUR_MS, MINUTE_MS, NOW };
 
 export const TAMIL_KANNADA: ScriptPair = { knownScript: 'taml', targetScript: 'knda' };
 export const DEVANAGARI_GURMUKHI: ScriptPair = { knownScript: 'deva', targetScript: 'guru' };
