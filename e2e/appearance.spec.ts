@@ -21,3 +21,16 @@ test('a second look resets the scroll offset of the card', async ({ app, page })
 
   await expect(app.testId('card-answer')).toBeInViewport();
 });
+
+test('showing the word on Home causes no layout shift without a voice', async ({ app, page }) => {
+  // Tall enough that the content does not scroll, so any height change moves the word card.
+  await page.setViewportSize({ width: 430, height: 1000 });
+  await app.open('/', await learner({ days: 14 }));
+  const title = app.heading('You can read this now');
+  const expectedBounds = await title.boundingBox();
+
+  await app.tap(app.button('Show'));
+
+  await expect(app.text('No voice for this language on your device')).toBeVisible();
+  expect(await title.boundingBox()).toEqual(expectedBounds);
+});

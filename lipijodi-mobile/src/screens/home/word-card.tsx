@@ -33,9 +33,9 @@ export function WordCard({ pair, word }: WordCardProps): ReactNode {
         </Tappable>
       </View>
       <WordReading pair={pair} word={word} width={panelWidth} isConcealed={!isShown} />
-      {isShown ? (
-        <MissingVoiceHint script={pair.targetScript} />
-      ) : (
+      {/* Always laid out, so that toggling `isShown` does not change the card's height. */}
+      <MissingVoiceHint script={pair.targetScript} className={isShown ? 'visible' : 'invisible'} />
+      {!isShown && (
         <UiText variant="barNote" tone="muted" className="absolute bottom-4 left-4">
           {t('home.wordHint')}
         </UiText>
