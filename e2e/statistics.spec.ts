@@ -20,6 +20,10 @@ async function deleteUsageData(app: App) {
   await app.tap(app.button('Settings'), app.button(/^Delete my usage data/), app.button('Delete'));
 }
 
+function waitForFailedDeletion(app: App) {
+  return app.page.waitForEvent('requestfailed', (request) => request.method() === 'DELETE');
+}
+
 test.use({ serviceWorkers: 'allow' });
 
 test.beforeEach(async ({ app }) => {
@@ -61,10 +65,11 @@ test('a deletion asked for offline stays pending until a launch can send it', as
   const { installId } = (await app.storedProfile()).settings;
   await expect.poll(() => eventsOf(installId)).toHaveLength(1);
 
+  // Each DELETE must fail before the next navigation, or it could outlive the offline emulation.
   await context.setOffline(true);
-  await deleteUsageData(app);
+  await Promise.all([waitForFailedDeletion(app), deleteUsageData(app)]);
   await expect(app.text('Request pending')).toBeVisible();
-  await app.page.reload();
+  await Promise.all([waitForFailedDeletion(app), app.page.reload()]);
   await expect(app.text('Request pending')).toBeVisible();
 
   await app.page.goto('about:blank');
